@@ -21,6 +21,8 @@ export async function runProgram(main) {
         error ??= undoError;
       }
     }
+    // Output to a pipe is written in the background, and exiting would cut it off.
+    await atMost(2000, new Promise((flushed) => process.stdout.write('', flushed)));
     if (error) exitWith(error);
     process.exit();
   };

@@ -9,15 +9,15 @@ const AUTHENTICATION_FAILED = 18;
 const ALREADY_INITIALIZED = 23;
 const ELECTION_WAIT_MS = 120_000;
 
-/** Runs `use` on the admin database of one member. Without a password, as nobody. */
-export async function withAdmin({ host, password, timeout = 60_000 }, use) {
+/** Runs `work` on the admin database of one member. Without a password, as nobody. */
+export async function withAdmin({ host, password, timeout = 60_000 }, work) {
   const client = new mongo.MongoClient(`mongodb://${host}`, {
     directConnection: true,
     serverSelectionTimeoutMS: timeout,
     ...(password && { auth: { username: DATABASE_USER, password } }),
   });
   try {
-    return await use(client.db('admin'));
+    return await work(client.db('admin'));
   } finally {
     await client.close();
   }
