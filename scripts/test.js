@@ -2,16 +2,10 @@
 import os from 'node:os';
 import { runProgram } from '../server/lifetime.js';
 import { SetupError } from '../server/setupError.js';
+import { chooseByArguments } from './support/choose.js';
 import { installPackages } from './support/install.js';
 
 const STAGES_AT_ONCE = Math.min(os.availableParallelism(), 3);
-
-function chooseStages(known) {
-  const asked = process.argv.slice(2);
-  const unknown = asked.find((name) => !known.includes(name));
-  if (unknown) throw new SetupError(`There is no stage "${unknown}". Use: ${known.join(', ')}`);
-  return known.filter((name) => asked.length === 0 || asked.includes(name));
-}
 
 async function runStage(name, stage) {
   console.log(`Started ${name}`);
@@ -30,7 +24,7 @@ await runProgram(async ({ keep, stop }) => {
   await installPackages();
   const { testStages } = await import('./support/testStages.js');
   const { startTemporaryDatabase } = await import('./support/temporaryDatabase.js');
-  const waiting = chooseStages(Object.keys(testStages));
+  const waiting = chooseByArguments(Object.keys(testStages));
 
   let shared;
   const database = async () => {

@@ -10,6 +10,7 @@ import { locateMongod } from './binary.js';
 export const LOOPBACK = '127.0.0.1';
 export const REPLICA_SET = 'rentals';
 
+const STOP_WAIT_MS = 30_000;
 const FIXED_OPTIONS = [
   ['--bind_ip', LOOPBACK],
   ['--replSet', REPLICA_SET],
@@ -100,5 +101,6 @@ function isAlive(pid) {
 
 export async function stopMongod(folder, pid) {
   if (lockHolder(folder) === pid) process.kill(pid, 'SIGTERM');
-  while (lockHolder(folder) === pid) await sleep(25);
+  const deadline = Date.now() + STOP_WAIT_MS;
+  while (lockHolder(folder) === pid && Date.now() < deadline) await sleep(25);
 }

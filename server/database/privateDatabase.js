@@ -1,9 +1,11 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { readOrCreateSecret } from '../secretFile.js';
 import { freePort, isListening, launchMongod, lockHolder, LOOPBACK, stopMongod } from './mongod.js';
 import { DATABASE_USER, prepareSingleMember, withAdmin } from './replicaSet.js';
 
+const SETTLE_MS = 5000;
 const CLIENT_PREFIX = 'rentals-';
 const clientName = `${CLIENT_PREFIX}${process.pid}`;
 
@@ -19,6 +21,16 @@ async function isUsedByAnotherProcess(member) {
   return connections.length > 0;
 }
 
+/** The process that serves a folder, if any. One that is starting or stopping gets time to finish. */
+async function runningDatabase(folder, port) {
+  const deadline = Date.now() + SETTLE_MS;
+  while (lockHolder(folder) && Date.now() < deadline) {
+    if (await isListening(port)) return lockHolder(folder);
+    await sleep(100);
+  }
+  return null;
+}
+
 /**
  * Starts the database kept under `dataDir`, or adopts it if it runs already: it outlives a killed
  * server, and a backup shares it with a running one. The last process to call `stop` stops it.
@@ -32,17 +44,18 @@ export async function startPrivateDatabase(dataDir) {
   fs.chmodSync(keyFile, 0o600);
 
   let port = fs.existsSync(portFile) ? Number(fs.readFileSync(portFile, 'utf8')) : 0;
-  let pid = lockHolder(folder);
-  if (!pid || !(await isListening(port))) {
+  let pid = await runningDatabase(folder, port);
+  if (!pid) {
     port = await freePort(port);
     fs.writeFileSync(portFile, String(port));
     ({ pid } = await launchMongod({ folder, port, keyFile }));
   }
 
   const member = { host: `${LOOPBACK}:${port}`, password };
+  const isRunning = () => isListening(port);
+  const isShared = () => isUsedByAnotherProcess(member);
   const stop = async () => {
-    if (lockHolder(folder) !== pid || (await isUsedByAnotherProcess(member))) return;
-    await stopMongod(folder, pid);
+    if (!(await isShared())) await stopMongod(folder, pid);
   };
   await prepareSingleMember(member).catch(async (error) => {
     await stop();
@@ -51,5 +64,5 @@ export async function startPrivateDatabase(dataDir) {
 
   const options = `authSource=admin&directConnection=true&appName=${clientName}`;
   const url = `mongodb://${DATABASE_USER}:${password}@${member.host}/rentals?${options}`;
-  return { url, pid, stop };
+  return { url, pid, stop, isRunning, isShared };
 }

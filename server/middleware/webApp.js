@@ -15,18 +15,20 @@ function setCaching(response, file) {
 export function webApp(folder = webAppDir) {
   const files = express.static(folder, { setHeaders: setCaching, redirect: false });
 
+  const exists = (urlPath) => !urlPath.includes('..') && fs.existsSync(folder + urlPath);
+
   function preferCompressed(request, response, next) {
-    const encoding = request.acceptsEncodings(...Object.keys(COMPRESSED_SUFFIXES));
+    const encoding = Object.keys(COMPRESSED_SUFFIXES).find((name) =>
+      request.acceptsEncodings(name),
+    );
     const twin = request.path + COMPRESSED_SUFFIXES[encoding];
     response.vary('Accept-Encoding');
-    if (encoding && HASHED_NAME.test(twin) && isInside(twin)) {
+    if (encoding && HASHED_NAME.test(twin) && exists(twin)) {
       response.type(path.extname(request.path)).set('Content-Encoding', encoding);
       request.url = twin;
     }
     next();
   }
-
-  const isInside = (urlPath) => !urlPath.includes('..') && fs.existsSync(folder + urlPath);
 
   function openApp(request, response, next) {
     if (path.extname(request.path) || /^\/api(\/|$)/.test(request.path)) return next();
