@@ -1,0 +1,64 @@
+import { todayAt } from '../catalog.js';
+import { quoteStay } from '../pricing/quote.js';
+import { totalsOf } from '../pricing/totals.js';
+import { Refusal } from '../refusal.js';
+import { parseOver } from '../schemas/parse.js';
+import { reservationSchema, syncedReservationSchema } from '../schemas/stays.js';
+import { holdsNights } from '../status.js';
+import { changedFields, identify } from './lookUp.js';
+import { newReservation } from './newReservation.js';
+import { changeStatus } from './status.js';
+import { EDIT_GROUPS, storeReservation } from './storeReservation.js';
+
+export const schemaFor = (saved) =>
+  saved?.channelId ? syncedReservationSchema : reservationSchema;
+
+/** Parses a whole reservation from the fields of an input, over those of the `saved` one. */
+export function parseReservation(saved, input) {
+  if (!saved) return parseOver(reservationSchema, {}, input);
+  const given = { ...input, leadGuest: { ...saved.leadGuest, ...input.leadGuest } };
+  // What the edit makes void goes with it, unless the edit names it too.
+  const base = {
+    ...saved,
+    childAges: saved.childAges.slice(0, Number(input.children ?? saved.children) || 0),
+    ...(input.agreedPrice && { promoCode: null }),
+    ...(input.reprice && { agreedPrice: null, ratePlanId: null }),
+  };
+  return parseOver(schemaFor(saved), base, given);
+}
+
+/** A reservation's fields with their price, or a refusal with every broken rule. */
+export function priceReservation(ledger, { reprice, ...stay }, saved) {
+  const today = todayAt(ledger.catalog, stay.unitId, ledger.now);
+  const { priced, problems } = quoteStay(ledger.catalog, { ...stay, reprice }, { saved, today });
+  if (problems.length > 0) throw Refusal.of(problems);
+  return { ...stay, ...priced };
+}
+
+/**
+ * Creates a reservation, or updates the given fields of the one with that id.
+ *
+ * Besides the options of `storeReservation`: `origin` sets a new one's source and the like, and
+ * `promised` (`{price, extras}`) gives the terms that a guest was told offline. They are added up
+ * again, but not checked against today's plans.
+ */
+export async function saveReservation(ledger, input, { origin, promised, ...options } = {}) {
+  const { id, saved } = await identify(ledger, 'reservations', input);
+  const { status, ...stay } = parseReservation(saved, input);
+  if (!saved && status !== 'pending' && status !== 'confirmed') {
+    throw new Refusal('notANewStatus', { field: 'status' });
+  }
+  const { reprice, ...fields } = stay;
+  const record = {
+    id,
+    ...(saved ?? { ...newReservation(ledger.catalog, stay.unitId, ledger.now), status, ...origin }),
+    ...(promised
+      ? { ...fields, ...totalsOf(stay, promised.price, promised.extras) }
+      : priceReservation(ledger, { ...fields, reprice }, saved)),
+  };
+  if (saved && !holdsNights(saved) && changedFields(saved, record, EDIT_GROUPS.stay).length > 0) {
+    throw new Refusal('stayClosed');
+  }
+  const stored = await storeReservation(ledger, saved, record, options);
+  return status === stored.status ? stored : changeStatus(ledger, id, input, options);
+}

@@ -1,0 +1,86 @@
+export const recordProblems = {
+  notFound: {
+    status: 404,
+    en: 'This does not exist, or no longer does.',
+    de: 'Das gibt es nicht oder nicht mehr.',
+    hr: 'Ovo ne postoji ili više ne postoji.',
+  },
+  signInRequired: {
+    status: 401,
+    en: 'Sign in to continue.',
+    de: 'Melden Sie sich an, um fortzufahren.',
+    hr: 'Prijavite se za nastavak.',
+  },
+  serverBusy: {
+    status: 503,
+    en: 'The server cannot reach its database. Try again in a moment.',
+    de: 'Der Server erreicht seine Datenbank nicht. Versuchen Sie es gleich noch einmal.',
+    hr: 'Poslužitelj ne može doći do baze podataka. Pokušajte ponovno za trenutak.',
+  },
+  serverFault: {
+    status: 500,
+    en: 'Something went wrong on the server. Try again.',
+    de: 'Auf dem Server ist ein Fehler aufgetreten. Versuchen Sie es erneut.',
+    hr: 'Došlo je do pogreške na poslužitelju. Pokušajte ponovno.',
+  },
+  inUse: {
+    status: 409,
+    en: 'A reservation uses this, so it cannot be deleted. Switch it off instead.',
+    de: 'Eine Reservierung verwendet dies, daher kann es nicht gelöscht werden. Schalten Sie es stattdessen aus.',
+    hr: 'Ovo koristi rezervacija pa se ne može izbrisati. Umjesto toga ga isključite.',
+  },
+  unitHasChannel: {
+    status: 409,
+    en: 'A channel is connected to this unit. Remove that channel first.',
+    de: 'Ein Kanal ist mit dieser Einheit verbunden. Entfernen Sie zuerst den Kanal.',
+    hr: 'S ovom je jedinicom povezan kanal. Najprije uklonite taj kanal.',
+  },
+  propertyHasUnits: {
+    status: 409,
+    en: "Delete or move this property's units first.",
+    de: 'Löschen oder verschieben Sie zuerst die Einheiten dieser Unterkunft.',
+    hr: 'Najprije izbrišite ili premjestite jedinice ovog objekta.',
+  },
+  cannotDelete: {
+    status: 409,
+    en: 'Records of this kind cannot be deleted.',
+    de: 'Solche Einträge können nicht gelöscht werden.',
+    hr: 'Ovakvi se zapisi ne mogu izbrisati.',
+  },
+  cannotMove: {
+    status: 409,
+    en: 'This belongs to another reservation and cannot be moved.',
+    de: 'Dies gehört zu einer anderen Reservierung und kann nicht verschoben werden.',
+    hr: 'Ovo pripada drugoj rezervaciji i ne može se premjestiti.',
+  },
+  leadGuestNeeded: {
+    status: 409,
+    en: 'A reservation needs its lead guest. Make another guest the lead first.',
+    de: 'Eine Reservierung braucht einen Hauptgast. Machen Sie zuerst einen anderen Gast zum Hauptgast.',
+    hr: 'Rezervacija mora imati glavnog gosta. Najprije drugog gosta postavite za glavnog.',
+  },
+  channelOwnsBlock: {
+    status: 409,
+    en: 'A channel closed these nights. Open them on that site.',
+    de: 'Ein Kanal hat diese Nächte gesperrt. Geben Sie sie dort frei.',
+    hr: 'Ove je noći zatvorio kanal. Otvorite ih na toj stranici.',
+  },
+  currencyFixed: {
+    status: 409,
+    en: 'The currency cannot change once a reservation has a price.',
+    de: 'Die Währung kann nicht mehr geändert werden, sobald eine Reservierung einen Preis hat.',
+    hr: 'Valuta se ne može mijenjati nakon što rezervacija ima cijenu.',
+  },
+  numberingFixed: {
+    status: 409,
+    en: 'The next number can be set only before the first invoice.',
+    de: 'Die nächste Nummer kann nur vor der ersten Rechnung festgelegt werden.',
+    hr: 'Sljedeći broj može se postaviti samo prije prvog računa.',
+  },
+  codeTaken: {
+    status: 409,
+    en: 'The promotion "{{name}}" already has this code.',
+    de: 'Die Aktion „{{name}}“ hat bereits diesen Code.',
+    hr: 'Promocija „{{name}}” već ima ovaj kod.',
+  },
+};
