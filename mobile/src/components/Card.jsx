@@ -1,0 +1,73 @@
+import { styled } from '@tamagui/core';
+import { Children, Fragment } from 'react';
+
+import { corners, lifts } from '../theme/index.js';
+import { Divider, Row, Stack } from './layout';
+import { Text } from './Text';
+
+export const Card = styled(Stack, {
+  padding: 16,
+  gap: 16,
+  borderRadius: corners.card,
+  borderWidth: 1,
+  borderColor: 'line',
+  backgroundColor: 'card',
+  boxShadow: lifts.card,
+  variants: {
+    variant: {
+      price: { backgroundColor: 'price', borderColor: 'price-line', gap: 8 },
+      hero: { backgroundColor: 'hero', borderColor: 'hero', padding: 20 },
+    },
+  },
+});
+
+/** A card of rows with a line between them. */
+export function RowCard({ children }) {
+  return (
+    <Card padding={0} gap={0} overflow="hidden">
+      {Children.toArray(children).map((row, index) => (
+        <Fragment key={row.key}>
+          {index > 0 && <Divider marginHorizontal={16} />}
+          {row}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+export function Hero({ overline, title, subtitle, trailing, children }) {
+  return (
+    <Card variant="hero">
+      <Row gap={12} alignItems="flex-start">
+        <Stack flex={1} gap={4}>
+          {overline ? (
+            <Text variant="overline" color="on-hero-warm">
+              {overline}
+            </Text>
+          ) : null}
+          <Text variant="title" color="on-hero">
+            {title}
+          </Text>
+          {subtitle ? <Text color="on-hero-soft">{subtitle}</Text> : null}
+        </Stack>
+        {trailing}
+      </Row>
+      {children}
+    </Card>
+  );
+}
+
+export function Section({ title, hint, action, children }) {
+  return (
+    <Stack gap={12} marginTop={4}>
+      <Row gap={12} paddingLeft={4}>
+        <Stack flex={1} gap={2}>
+          <Text variant="heading">{title}</Text>
+          {hint ? <Text variant="caption">{hint}</Text> : null}
+        </Stack>
+        {action}
+      </Row>
+      {children}
+    </Stack>
+  );
+}

@@ -1,0 +1,50 @@
+import { Icon, IconChip } from './Icon';
+import { Row, Stack } from './layout';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+/** `trailing` is shown inside the pressable part; a button of its own goes in `action`. */
+export function ListRow({ title, subtitle, icon, tone, leading, trailing, action, onPress }) {
+  const content = (
+    <Row gap={12} minHeight={64} paddingVertical={10} paddingLeft={16} paddingRight={12}>
+      {leading ?? (icon && <IconChip name={icon} tone={tone} />)}
+      <Stack flex={1} gap={2}>
+        <Text variant="strong">{title}</Text>
+        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+      </Stack>
+      {trailing}
+      {onPress && !action && <Icon name="chevron-right" color="ink-soft" />}
+    </Row>
+  );
+  return (
+    <Row paddingRight={action ? 12 : 0}>
+      <Stack flex={1}>{onPress ? <Tappable onPress={onPress}>{content}</Tappable> : content}</Stack>
+      {action}
+    </Row>
+  );
+}
+
+/** A label with its value at the right: a line of a price or of a record's details. */
+export function FactRow({ label, value, hint, strong, color }) {
+  return (
+    <Row gap={12} alignItems="flex-start" justifyContent="space-between">
+      <Stack flexShrink={1}>
+        <Text variant={strong ? 'strong' : 'body'} color={strong ? 'ink' : 'ink-soft'}>
+          {label}
+        </Text>
+        {hint ? <Text variant="caption">{hint}</Text> : null}
+      </Stack>
+      <Text
+        variant={strong ? 'strong' : 'body'}
+        color={color}
+        style={{
+          flexShrink: 0,
+          maxWidth: '62%',
+          textAlign: 'right',
+          fontVariant: ['tabular-nums'],
+        }}>
+        {value}
+      </Text>
+    </Row>
+  );
+}

@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+
+import { Button } from './Button';
+import { SearchBox } from './form/Input';
+import { Stack } from './layout';
+import { OptionRow } from './OptionRow';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+
+const SEARCH_FROM = 12;
+
+const plain = (text) =>
+  text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+
+/** Picks one value or, with `multiple`, a list of them. A long list can be searched. */
+export function PickerSheet({ open, onClose, title, options, value, multiple, onChange }) {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const searchable = options.length >= SEARCH_FROM;
+  const wanted = plain(query.trim());
+  const found = wanted
+    ? options.filter(({ label, hint = '' }) => plain(`${label} ${hint}`).includes(wanted))
+    : options;
+  const isChosen = (option) => (multiple ? value.includes(option.value) : value === option.value);
+
+  function close() {
+    setQuery('');
+    onClose();
+  }
+
+  function pick(option) {
+    if (multiple) {
+      const others = value.filter((each) => each !== option.value);
+      onChange(isChosen(option) ? others : [...others, option.value]);
+    } else {
+      onChange(option.value);
+      onClose();
+    }
+  }
+
+  return (
+    <Sheet
+      open={open}
+      onClose={close}
+      title={title}
+      scroll={false}
+      footer={multiple && <Button label={t('done')} onPress={onClose} />}>
+      {searchable && (
+        <Stack paddingHorizontal={20} paddingBottom={8}>
+          <SearchBox label={t('search')} value={query} onChange={setQuery} />
+        </Stack>
+      )}
+      <FlatList
+        data={found}
+        keyExtractor={(option) => String(option.value)}
+        keyboardShouldPersistTaps="handled"
+        initialNumToRender={SEARCH_FROM}
+        style={searchable && { height: 420 }}
+        contentContainerStyle={{ paddingHorizontal: 8 }}
+        ListEmptyComponent={
+          <Text color="ink-soft" style={{ padding: 12 }}>
+            {t('nothingFound')}
+          </Text>
+        }
+        renderItem={({ item }) => (
+          <OptionRow
+            option={item}
+            role={multiple ? 'checkbox' : 'radio'}
+            checked={isChosen(item)}
+            onPress={() => pick(item)}
+          />
+        )}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,41 @@
+import { problemTexts } from '@rentals/engine';
+import { getLocales } from 'expo-localization';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { create } from 'zustand';
+
+import * as de from '../locales/de/index.js';
+import * as en from '../locales/en/index.js';
+import * as hr from '../locales/hr/index.js';
+import { formatsFor } from './formats.js';
+
+export const languageNames = { en: 'English', de: 'Deutsch', hr: 'Hrvatski' };
+
+const deviceLanguage =
+  getLocales().find(({ languageCode }) => languageCode in languageNames)?.languageCode ?? 'en';
+
+/** The owner's currency and time zone, which every formatter defaults to. */
+export const useRegion = create(() => ({ currency: undefined, timeZone: undefined }));
+
+export const i18n = createInstance();
+
+i18n.use(initReactI18next).init({
+  lng: deviceLanguage,
+  fallbackLng: 'en',
+  defaultNS: 'common',
+  initAsync: false,
+  resources: {
+    en: { ...en, problems: problemTexts('en') },
+    de: { ...de, problems: problemTexts('de') },
+    hr: { ...hr, problems: problemTexts('hr') },
+  },
+  // React draws strings as text, so nothing needs escaping here.
+  interpolation: { escapeValue: false },
+});
+
+for (const name of ['date', 'money', 'percent', 'instant']) {
+  i18n.services.formatter.add(name, (value, language, { currency }) => {
+    const region = useRegion.getState();
+    return formatsFor({ ...region, language, currency: currency ?? region.currency })[name](value);
+  });
+}

@@ -1,0 +1,13 @@
+export { default as auth } from './auth.json';
+export { default as catalog } from './catalog.json';
+export { default as channels } from './channels.json';
+export { default as common } from './common.json';
+export { default as finance } from './finance.json';
+export { default as invoices } from './invoices.json';
+export { default as onboarding } from './onboarding.json';
+export { default as reservations } from './reservations.json';
+export { default as scan } from './scan.json';
+export { default as settings } from './settings.json';
+export { default as sync } from './sync.json';
+export { default as today } from './today.json';
+export { default as website } from './website.json';

@@ -1,0 +1,2 @@
+export const typeface =
+  '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';

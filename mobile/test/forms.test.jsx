@@ -1,0 +1,98 @@
+import { Refusal, seasonSchema } from '@rentals/engine';
+import { fireEventAsync, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import {
+  AmountField,
+  DateField,
+  Screen,
+  SubmitButton,
+  TextField,
+  useSchemaForm,
+} from '../src/components/index.js';
+import { renderScreen } from './support/render';
+
+const press = (name) => fireEventAsync.press(screen.getByRole('button', { name }));
+const type = (label, text) => fireEventAsync.changeText(screen.getByLabelText(label), text);
+
+function openForm(save, given) {
+  const defaultValues = { name: '', from: '2027-06-01', to: '2027-08-31', pricePerNight: '' };
+  return renderScreen(function SeasonForm({ navigation }) {
+    const form = useSchemaForm({
+      schema: seasonSchema,
+      defaultValues: { ...defaultValues, ...given },
+    });
+    async function saveAndLeave(values) {
+      await save(values);
+      navigation.goBack();
+    }
+    return (
+      <Screen title="Season" footer={<SubmitButton form={form} onSubmit={saveAndLeave} />}>
+        <TextField form={form} name="name" label="Name" />
+        <DateField form={form} name="from" label="From" />
+        <AmountField form={form} name="pricePerNight" label="Price" />
+      </Screen>
+    );
+  });
+}
+
+test('a bad value is named beside its field, and a typed one is saved in its stored form', async () => {
+  const save = jest.fn();
+  await openForm(save);
+  await type('Price', 'eighty');
+  await press('Save');
+  expect(screen.getByText('Enter an amount, such as 80 or 80.50.')).toBeOnTheScreen();
+  expect(save).not.toHaveBeenCalled();
+
+  await type('Price', '80,5');
+  await press('Save');
+  expect(save).toHaveBeenCalledWith(expect.objectContaining({ pricePerNight: '80.50' }));
+  expect(screen.getByText('The screen before')).toBeOnTheScreen();
+});
+
+test('a problem with a field that is not on the screen appears above the button', async () => {
+  await openForm(jest.fn(), { pricePerNight: '80', to: '2027-01-01' });
+  await press('Save');
+  expect(screen.getByText('The end cannot be before the start.')).toBeOnTheScreen();
+});
+
+test('a refused save keeps what was typed, says why, and can be tried again', async () => {
+  const refusal = Refusal.of([
+    { code: 'codeTaken', field: 'name', params: { name: 'Spring' } },
+    { code: 'serverBusy' },
+  ]);
+  const save = jest.fn().mockRejectedValueOnce(refusal);
+  await openForm(save);
+  await type('Price', '80');
+  await press('Save');
+  expect(screen.getByText('The promotion "Spring" already has this code.')).toBeOnTheScreen();
+  expect(screen.getByText(/cannot reach its database/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Price')).toHaveDisplayValue('80');
+
+  await press('Save');
+  expect(screen.getByText('The screen before')).toBeOnTheScreen();
+});
+
+test('leaving with unsaved typing asks first', async () => {
+  await openForm(jest.fn());
+  await type('Name', 'Summer');
+  await press('Back');
+  await press('Keep editing');
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Summer');
+
+  await press('Back');
+  await press('Discard');
+  expect(screen.getByText('The screen before')).toBeOnTheScreen();
+});
+
+test("the system's date picker gives the day that it shows", async () => {
+  const save = jest.fn();
+  await openForm(save, { pricePerNight: '80' });
+  await press('From: 1 Jun 2027');
+  const picker = screen.UNSAFE_getByType('DateTimePicker');
+  expect(picker.props.value.getDate()).toBe(1);
+  await fireEventAsync(picker, 'valueChange', {}, new Date(2027, 5, 14, 23, 59));
+  if (Platform.OS === 'ios') await press('Done');
+  await press('Save');
+  expect(save).toHaveBeenCalledWith(expect.objectContaining({ from: '2027-06-14' }));
+});
