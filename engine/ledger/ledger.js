@@ -69,9 +69,11 @@ export function createLedger({ source, catalog, now, newId, revision }) {
 
     put(type, record) {
       const { id = newId(), createdAt = now } = record;
+      const ownerId = ledger.catalog.owner?.id ?? id;
       return hold(type, {
         ...record,
         id,
+        ownerId,
         createdAt,
         updatedAt: now,
         ...(revision && { revision }),

@@ -139,6 +139,11 @@ export const inputProblems = {
     de: 'Die Anfrage muss ein JSON-Objekt sein.',
     hr: 'Zahtjev mora biti JSON objekt.',
   },
+  unreadableRequest: {
+    en: "The request's address or encoding cannot be read.",
+    de: 'Die Adresse oder Kodierung der Anfrage ist nicht lesbar.',
+    hr: 'Adresa ili kodiranje zahtjeva nisu čitljivi.',
+  },
   bodyTooLarge: {
     status: 413,
     en: 'The request is larger than the limit of {{limit}}.',

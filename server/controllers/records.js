@@ -1,0 +1,35 @@
+import { z } from 'zod';
+
+import { parse } from '#engine';
+import { id, text } from '#engine/schemas/fields.js';
+import { deleteRecord, listRecords, readRecord, writeRecord } from '../services/records.js';
+
+export const listQuery = z.object({
+  after: text().optional(),
+  unitId: id.optional(),
+  reservationId: id.optional(),
+});
+
+/** Ids are stored in lower case, and some UUID libraries write them in capitals. */
+export const idOf = (req) => req.params.id.toLowerCase();
+
+export const getList = (type) => async (req, res) => {
+  res.json(await listRecords(req.ownerId, type, parse(listQuery, req.query)));
+};
+
+export const getRecord = (type) => async (req, res) => {
+  res.json(await readRecord(req.account, type, idOf(req)));
+};
+
+export const postRecord = (type) => async (req, res) => {
+  res.json(await writeRecord(req.ownerId, type, req.body));
+};
+
+export const removeRecord = (type) => async (req, res) => {
+  await deleteRecord(req.ownerId, type, idOf(req));
+  res.status(204).end();
+};
+
+export async function getOwner(req, res) {
+  res.json(await readRecord(req.account, 'owner', req.ownerId));
+}
