@@ -1,0 +1,44 @@
+// "Odds" are one cell's weights for each character of the alphabet, in its order.
+import { ALPHABET, DIGITS, FILLER, LETTERS } from '../text/alphabet.js';
+
+const weigh = (weightOf) => Float64Array.from(ALPHABET, weightOf);
+const isDigit = (char) => DIGITS.includes(char);
+
+// How likely each character is at each kind of position, before looking. Issuers avoid the
+// letters O, I and Q in numbers.
+const EXPECTED = {
+  a: weigh((char) => Number(!isDigit(char))),
+  n: weigh((char) => Number(isDigit(char))),
+  d: weigh((char) => (char === FILLER ? 0.05 : Number(isDigit(char)))),
+  s: weigh((char) => Number('MFX<'.includes(char))),
+  x: weigh((char) => ('OIQ'.includes(char) ? 0.1 : LETTERS.includes(char) ? 0.25 : 1)),
+};
+
+export function total(values) {
+  let sum = 0;
+  for (let i = 0; i < values.length; i++) sum += values[i];
+  return sum;
+}
+
+export function normalise(odds) {
+  const sum = total(odds);
+  for (let i = 0; i < odds.length; i++) odds[i] /= sum;
+  return odds;
+}
+
+export function likeliest(odds) {
+  let best = 0;
+  for (let i = 1; i < odds.length; i++) if (odds[i] > odds[best]) best = i;
+  return best;
+}
+
+export const spell = (cells) => cells.map((odds) => ALPHABET[likeliest(odds)]).join('');
+export const oddsOf = (odds, char) => odds[ALPHABET.indexOf(char)];
+
+/** The odds once the kind of position is known. */
+export function restrict(odds, kind) {
+  const expected = EXPECTED[kind];
+  const out = new Float64Array(odds.length);
+  for (let i = 0; i < out.length; i++) out[i] = odds[i] * expected[i];
+  return normalise(out);
+}
