@@ -1,3 +1,5 @@
+import { hasIssued } from '../invoices/numbering.js';
+import { printProblem } from '../invoices/printable.js';
 import { Refusal } from '../refusal.js';
 import { ownerSchema } from '../schemas/catalog.js';
 import { parse, parseOver } from '../schemas/parse.js';
@@ -12,15 +14,17 @@ export const newOwner = ({ id, email }) => ({
 export async function saveOwner(ledger, input) {
   const saved = ledger.catalog.owner;
   const owner = { ...saved, ...parseOver(ownerSchema, saved, input) };
-  const hasAny = async (type, filter) => (await ledger.find(type, filter, { limit: 1 })).length > 0;
-  if (
-    owner.currency !== saved.currency &&
-    (await hasAny('reservations', { priceMissing: false }))
-  ) {
-    throw new Refusal('currencyFixed', { field: 'currency' });
+  if (owner.currency !== saved.currency) {
+    const priced = await ledger.find('reservations', { priceMissing: false }, { limit: 1 });
+    if (priced.length > 0 || hasIssued(saved)) {
+      throw new Refusal('currencyFixed', { field: 'currency' });
+    }
   }
-  if (owner.nextInvoiceNo !== saved.nextInvoiceNo && (await hasAny('invoices'))) {
+  if (owner.nextInvoiceNo !== saved.nextInvoiceNo && hasIssued(saved)) {
     throw new Refusal('numberingFixed', { field: 'nextInvoiceNo' });
   }
+  // Checked here and not at issue, because a cancellation's credit note must always go through.
+  const unprintable = printProblem('sellerUnprintable', 'invoicePrefix', owner.invoicePrefix);
+  if (unprintable) throw Refusal.of([unprintable]);
   return ledger.put('owner', owner);
 }
