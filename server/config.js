@@ -27,7 +27,7 @@ const environmentSchema = z.object({
     .regex(/^mongodb(\+srv)?:\/\//, 'must start with mongodb:// or mongodb+srv://')
     .optional(),
   MONGOD: z.string().optional(),
-  SECRET: z.string().min(16, 'must be at least 16 characters long').optional(),
+  SECRET: z.string().optional(),
   PUBLIC_URL: address(/^https?$/, 'https://rentals.example.com').optional(),
   SIGNUP: oneOf('open', 'first').optional(),
   SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.com').optional(),
@@ -60,6 +60,7 @@ const environment = readEnvironment();
 const dataDir = path.resolve(environment.DATA_DIR);
 let secret = environment.SECRET;
 
+export const secretIsGiven = Boolean(environment.SECRET);
 export const secretFile = path.join(dataDir, 'secret');
 
 export const settings = {

@@ -2,11 +2,27 @@ import http from 'node:http';
 import { createApp } from './app.js';
 import { settings } from './config.js';
 import { connectDatabase, disconnectDatabase, startConfiguredDatabase } from './database/index.js';
+import { noteSecret, usedAnotherSecret } from './database/serverState.js';
 import { startJobs } from './jobs.js';
 import { atMost } from './lifetime.js';
 import { listen, stopListening } from './listen.js';
+import { logger } from './logger.js';
 
 const STOP_WAIT_MS = 1000;
+const SAFE_SECRET_LENGTH = 16;
+
+async function checkSecret(db) {
+  if (settings.secret.length < SAFE_SECRET_LENGTH) {
+    logger.warn('SECRET is short enough to guess. Use 32 random characters, or leave it unset.');
+  }
+  if (await usedAnotherSecret(db, settings.secret)) {
+    logger.warn(
+      'This database was last used with another SECRET. Until that one is set again, its ' +
+        'sign-ins, two-step secrets and channel passwords cannot be read.',
+    );
+  }
+  await noteSecret(db, settings.secret);
+}
 
 /** Starts the database, the API and the schedules within a `runProgram`, and returns the address. */
 export async function startServer({ keep, onStop }) {
@@ -19,11 +35,11 @@ export async function startServer({ keep, onStop }) {
 
   const database = await keep(startConfiguredDatabase());
   onStop(() => atMost(STOP_WAIT_MS, disconnectDatabase()));
-  await connectDatabase(database.url);
+  await checkSecret(await connectDatabase(database.url));
 
-  handle = await createApp();
+  handle = createApp();
   for (const exchange of early.splice(0)) handle(...exchange);
-  const stopJobs = await startJobs();
+  const stopJobs = startJobs();
   onStop(() => atMost(STOP_WAIT_MS, Promise.all([stopListening(server), stopJobs()])));
 
   console.log(`Rentals is running at ${url}`);

@@ -1,6 +1,7 @@
 import mongoose from 'mongoose';
 import { migrate } from '../migrations/index.js';
 import { SetupError } from '../setupError.js';
+import { refuseHalfRestored } from './serverState.js';
 
 // Without it, a write that forgets its session would survive a rollback.
 mongoose.set('transactionAsyncLocalStorage', true);
@@ -29,15 +30,21 @@ export async function openConnection(url) {
   return db;
 }
 
-/** Connects, brings the data to the current format, and waits for every loaded model's indexes. */
-export async function connectDatabase(url) {
-  await migrate(await openConnection(url));
-  await Promise.all(
+export const createIndexes = () =>
+  Promise.all(
     Object.values(mongoose.models).map(async (model) => {
       await model.createCollection();
       await model.createIndexes();
     }),
   );
+
+/** Connects, brings the data to the current format, and waits for every loaded model's indexes. */
+export async function connectDatabase(url) {
+  const db = await openConnection(url);
+  await refuseHalfRestored(db);
+  await migrate(db);
+  await createIndexes();
+  return db;
 }
 
 export const disconnectDatabase = () => mongoose.disconnect();

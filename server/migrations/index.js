@@ -6,9 +6,12 @@ import { formats } from './formats.js';
 const LEASE_MS = 10_000;
 const DUPLICATE_KEY = 11000;
 
-export const FORMAT_VERSION = formats.length;
+export const MIGRATIONS = 'migrations';
 
-export function refuseNewerFormat(version, known = FORMAT_VERSION) {
+/** The format version is the number of migrations that the data has been through. */
+export const formatVersionOf = (db) => db.collection(MIGRATIONS).countDocuments();
+
+export function refuseNewerFormat(version, known = formats.length) {
   if (version <= known) return;
   throw new SetupError(
     `This data is in format ${version}, and this release reads up to format ${known}. ` +
@@ -38,13 +41,11 @@ async function withLease(leases, work) {
   }
 }
 
-/** The format version is the number of migrations that the data has been through. */
 export async function migrate(db, migrations = formats) {
-  const applied = db.collection('migrations');
-  const version = await applied.countDocuments();
+  const version = await formatVersionOf(db);
   refuseNewerFormat(version, migrations.length);
   if (version === migrations.length) return;
-  const storage = new MongoDBStorage({ collection: applied });
+  const storage = new MongoDBStorage({ collection: db.collection(MIGRATIONS) });
   const umzug = new Umzug({ migrations, storage, context: db, logger: undefined });
   await withLease(db.collection('migrationLease'), () => umzug.up());
 }
