@@ -56,7 +56,15 @@ function TitleBar({ title, overline, subtitle, actions, onBack }) {
 }
 
 /** The frame of every screen. With `scroll={false}` the children bring their own list. */
-export function Screen({ scroll = true, footer, floating, onBack, children, ...heading }) {
+export function Screen({
+  scroll = true,
+  scrollRef,
+  footer,
+  floating,
+  onBack,
+  children,
+  ...heading
+}) {
   const navigation = useNavigation();
   const colors = useColors();
   const { top } = useSafeAreaInsets();
@@ -74,6 +82,7 @@ export function Screen({ scroll = true, footer, floating, onBack, children, ...h
       {hasTitleBar && <TitleBar {...heading} onBack={goBack} />}
       {scroll ? (
         <ScrollView
+          ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{
             ...column,

@@ -9,7 +9,7 @@ import { Row, Stack } from './layout';
 import { Text } from './Text';
 
 /** `onClose` runs once the sheet has slid away, whether it was dismissed or `open` went false. */
-export function Sheet({ open, onClose, title, scroll = true, footer, children }) {
+export function Sheet({ open, onClose, title, scroll = true, unsaved, footer, children }) {
   const { t } = useTranslation();
   const colors = useColors();
   const { height } = useWindowDimensions();
@@ -30,6 +30,8 @@ export function Sheet({ open, onClose, title, scroll = true, footer, children })
         shown.current = false;
         onClose();
       }}
+      // A stray tap beside the sheet must not throw typing away.
+      closeOnTouchBackdrop={!unsaved}
       overlayColor={colors.scrim}
       defaultOverlayOpacity={0.55}
       containerStyle={{

@@ -56,7 +56,13 @@ export function useSchemaForm({ schema, defaultValues, guard = true }) {
       }
     })();
 
-  return { ...form, shownFields, submit };
+  /** Runs `close` without the question about unsaved typing, as after deleting the record. */
+  function abandon(close) {
+    saving.current = true;
+    close();
+  }
+
+  return { ...form, shownFields, submit, abandon };
 }
 
 /** What a control needs to stand for the field `name`. `afterChange` hears each new value. */

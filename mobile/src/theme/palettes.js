@@ -35,6 +35,9 @@ const light = {
   'source-channel': '#6549C4',
   'source-engine': '#0B7570',
   'source-website': '#B0520A',
+  'site-airbnb': '#C0245C',
+  'site-booking': '#086C94',
+  'site-vrbo': '#5A6B10',
   'on-source': '#FFFFFF',
 };
 
@@ -74,6 +77,9 @@ const dark = {
   'source-channel': '#BBA9FA',
   'source-engine': '#68D3C9',
   'source-website': '#F7B273',
+  'site-airbnb': '#FB9DBE',
+  'site-booking': '#7CD0F2',
+  'site-vrbo': '#C5D873',
   'on-source': '#0D1624',
 };
 
