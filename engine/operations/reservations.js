@@ -2,6 +2,7 @@ import { todayAt } from '../catalog.js';
 import { quoteStay } from '../pricing/quote.js';
 import { totalsOf } from '../pricing/totals.js';
 import { Refusal } from '../refusal.js';
+import { isBlank } from '../schemas/fields.js';
 import { parseOver } from '../schemas/parse.js';
 import { reservationSchema, syncedReservationSchema } from '../schemas/stays.js';
 import { holdsNights } from '../status.js';
@@ -20,11 +21,11 @@ export function parseReservation(saved, input) {
   // What the edit makes void goes with it, unless the edit names it too.
   const base = {
     ...saved,
-    childAges: saved.childAges.slice(0, Number(input.children ?? saved.children) || 0),
-    ...(input.agreedPrice && { promoCode: null }),
+    ...(!isBlank(input.agreedPrice) && { promoCode: null }),
     ...(input.reprice && { agreedPrice: null, ratePlanId: null }),
   };
-  return parseOver(schemaFor(saved), base, given);
+  const stay = parseOver(schemaFor(saved), base, given);
+  return input.childAges ? stay : { ...stay, childAges: stay.childAges.slice(0, stay.children) };
 }
 
 /** A reservation's fields with their price, or a refusal with every broken rule. */

@@ -36,7 +36,7 @@ const lower = (text) => text.toLowerCase();
 
 function decimalOf(input) {
   // Eight places drop a float's noise (0.1 + 0.2) and keep a real half cent (1.005).
-  if (typeof input === 'number') return readTypedNumber(String(Number(input.toFixed(8))));
+  if (typeof input === 'number') return readTypedNumber(input.toFixed(8).replace(/0+$/, ''));
   return typeof input === 'string' && input.length < 40 ? readTypedNumber(input) : null;
 }
 
