@@ -6,7 +6,7 @@ import { touristTaxOf } from '../pricing/touristTax.js';
 import { balanceOf } from '../status.js';
 import { linesOf } from './lines.js';
 import { hasIssued, nextNumber } from './numbering.js';
-import { forPrint, isPrintable, printProblem } from './printable.js';
+import { forPrint, isPrintable, onOneLine, printProblem } from './printable.js';
 
 const INVOICEABLE = ['confirmed', 'checkedIn', 'checkedOut'];
 const LEAD_GUEST = { name: '', addressText: '', taxId: '' };
@@ -17,10 +17,9 @@ export const invoiceLanguageOf = (owner) => owner.invoiceLanguage ?? owner.langu
 
 /** Many hosts live where they let, so the property's address stands in for a missing one. */
 export const sellerOf = (catalog, unitId) => ({
-  name: forPrint(catalog.owner.businessName),
+  name: onOneLine(catalog.owner.businessName),
   addressText: forPrint(catalog.owner.addressText || propertyOf(catalog, unitId).addressText),
-  taxId: forPrint(catalog.owner.taxId),
-  country: catalog.owner.country,
+  taxId: onOneLine(catalog.owner.taxId),
 });
 
 /**
@@ -36,9 +35,9 @@ function buyerOf(reservation, given) {
   const { name, addressText, taxId } = given ?? LEAD_GUEST;
   return {
     isLeadGuest: !name,
-    name: forPrint(name || fullName(reservation.leadGuest)),
+    name: onOneLine(name || fullName(reservation.leadGuest)),
     addressText: forPrint(addressText),
-    taxId: forPrint(taxId),
+    taxId: onOneLine(taxId),
   };
 }
 
@@ -50,22 +49,22 @@ export const buyerToKeep = ({ buyer: { isLeadGuest, name, addressText, taxId } }
 });
 
 /** A reservation keeps the names that it was sold with; one that cannot print yields to today's. */
-const soldAs = (name, current) => forPrint(isPrintable(name) ? name : (current?.name ?? name));
+const soldAs = (name, current) => onOneLine(isPrintable(name) ? name : (current?.name ?? name));
 
 function namesOf(catalog, { unitId, price: { promotion }, extras }) {
   return {
-    unit: forPrint(findById(catalog.units, unitId).name),
+    unit: onOneLine(findById(catalog.units, unitId).name),
     promotion: promotion ? soldAs(promotion.name, findById(catalog.promotions, promotion.id)) : '',
     extras: extras.map(({ name, extraId }) => soldAs(name, findById(catalog.extras, extraId))),
   };
 }
 
-const ifPrintable = (text) => (isPrintable(text) ? forPrint(text) : '');
+const ifPrintable = (text) => (isPrintable(text) ? onOneLine(text) : '');
 
 function stayOf(catalog, reservation, unitName) {
   const { unitId, checkIn, checkOut, adults, children, leadGuest, externalRef } = reservation;
   return {
-    propertyName: forPrint(propertyOf(catalog, unitId).name),
+    propertyName: onOneLine(propertyOf(catalog, unitId).name),
     unitName,
     checkIn,
     checkOut,

@@ -17,7 +17,7 @@ export function unitPriceOf(net, quantity) {
     if (divideRounded(price * count, scale) !== cents) continue;
     if (extra === 0) return toAmount(price);
     const digits = String(price).padStart(extra + 3, '0');
-    return `${digits.slice(0, -extra - 2)}.${digits.slice(-extra - 2)}`.replace(/0$/, '');
+    return `${digits.slice(0, -extra - 2)}.${digits.slice(-extra - 2)}`;
   }
 }
 

@@ -16,6 +16,8 @@ export const forPrint = (text) =>
     .filter(Boolean)
     .join('\n');
 
+export const onOneLine = (text) => forPrint(text).replaceAll('\n', ' ');
+
 /** The characters of a text that would print as empty boxes, each once. */
 export const unprintableIn = (text) => [...new Set(forPrint(text).match(UNPRINTABLE))];
 
