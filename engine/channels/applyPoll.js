@@ -1,0 +1,93 @@
+import { todayAt } from '../catalog.js';
+import { createLedger, touching } from '../ledger/ledger.js';
+import { derivedId, isSame } from '../operations/lookUp.js';
+import { applyChanges } from './applyChanges.js';
+import { recallFeed, recallServed, rememberFeed } from './feedMemory.js';
+import { merged } from './ranges.js';
+import { reconcileCalendar } from './reconcileCalendar.js';
+import { reconcileMessages, UNKNOWN_BOOKING } from './reconcileMessages.js';
+
+/** Runs `work` on a ledger that has read the nights of all `changes` at once, not stay by stay. */
+async function withNightsRead(ledger, changes, work) {
+  const runs = merged(changes.map(({ stay }) => stay));
+  if (runs.length === 0) return work(ledger);
+  const span = { checkIn: runs[0].checkIn, checkOut: runs.at(-1).checkOut };
+  const read = new Map();
+  async function occupants(range) {
+    if (range.checkIn < span.checkIn || range.checkOut > span.checkOut)
+      return ledger.occupants(range);
+    const { unitId } = range;
+    if (!read.has(unitId)) read.set(unitId, await ledger.occupants({ unitId, ...span }));
+    const { reservations, blocks } = read.get(unitId);
+    const touches = touching(range);
+    return { reservations: reservations.filter(touches), blocks: blocks.filter(touches) };
+  }
+  const inner = createLedger({ ...ledger, source: { ...ledger, occupants } });
+  const result = await work(inner);
+  for (const { type, record } of inner.changes()) {
+    if (record.deleted) ledger.remove(type, record.id);
+    else ledger.put(type, record);
+  }
+  return result;
+}
+
+const apply = (ledger, channel, changes, options) =>
+  withNightsRead(ledger, changes, (inner) => applyChanges(inner, channel, changes, options));
+
+/** Applies a poll of a calendar feed. Gives `notices`, new `conflicts` and what was `found`. */
+export async function applyCalendar(ledger, channel, calendar) {
+  const { now, newId } = ledger;
+  const today = todayAt(ledger.catalog, channel.unitId, now);
+  const before = await recallFeed(ledger, channel.id);
+  const served = await recallServed(ledger, channel.id);
+  const { known, changes, notices } = reconcileCalendar(before, calendar, {
+    today,
+    now,
+    served,
+    newId,
+  });
+  const options = { listed: known.stays, hasIdentities: !calendar.byNights };
+  const applied = await apply(ledger, channel, changes, options);
+  await rememberFeed(ledger, channel, before, known);
+
+  const coming = known.stays.filter((stay) => stay.checkOut > today);
+  const bookings = coming.filter((stay) => !stay.asBlock).length;
+  return {
+    notices: [...applied.notices, ...notices],
+    conflicts: applied.conflicts,
+    found: { bookings, blocks: known.blocks.length + coming.length - bookings },
+  };
+}
+
+/**
+ * Applies a channel's messages, as `applyCalendar` does a feed. Also gives the `faults` of bookings
+ * that were left out, and the messages that are `settled` and may be acknowledged.
+ */
+export async function applyMessages(ledger, channel, messages) {
+  const byRef = new Map();
+  for (const message of messages)
+    byRef.set(message.ref, [...(byRef.get(message.ref) ?? []), message]);
+  const idOf = (ref) => derivedId(channel.id, 'booking', ref);
+  const stored = [];
+  for (const ref of byRef.keys()) stored.push(await ledger.get('channel-states', idOf(ref)));
+  const context = { unitCodes: channel.unitCodes, newId: ledger.newId };
+  const results = [...byRef].map(([ref, own], index) => {
+    const before = stored[index]?.known ?? UNKNOWN_BOOKING;
+    return { ref, own, before, ...reconcileMessages(before, own, context) };
+  });
+  const applied = await apply(
+    ledger,
+    channel,
+    results.flatMap(({ changes }) => changes),
+  );
+  for (const { ref, before, known } of results) {
+    if (!isSame(before, known))
+      ledger.put('channel-states', { id: idOf(ref), channelId: channel.id, known });
+  }
+  return {
+    notices: [...applied.notices, ...results.flatMap(({ notices }) => notices)],
+    conflicts: applied.conflicts,
+    faults: results.map(({ fault }) => fault).filter(Boolean),
+    settled: results.filter(({ fault }) => !fault).flatMap(({ own }) => own),
+  };
+}
