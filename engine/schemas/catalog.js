@@ -27,6 +27,7 @@ export const UNIT_TYPES = ['room', 'apartment', 'house'];
 export const PROMOTION_TYPES = ['percent', 'fixed'];
 export const CHARGE_BY = ['perStay', 'perNight', 'perGuest', 'perGuestNight'];
 export const MAX_GUESTS = 30;
+export const MAX_PHOTOS = 30;
 
 const nights = wholeNumber(1, MAX_NIGHTS);
 
@@ -76,7 +77,7 @@ export const unitSchema = z.object({
   type: optional(z.enum(UNIT_TYPES), 'apartment'),
   maxGuests: wholeNumber(1, MAX_GUESTS),
   basePrice: amount,
-  photos: list(text(), 30),
+  photos: list(text(), MAX_PHOTOS),
   active: flag(true),
 });
 

@@ -11,8 +11,8 @@ const recordSchema = new mongoose.Schema(
   { strict: false, versionKey: false },
 );
 
-const index = (name, fields, partialFilterExpression) =>
-  recordSchema.index({ ownerId: 1, ...fields }, { name, partialFilterExpression });
+const index = (name, fields, partialFilterExpression, options) =>
+  recordSchema.index({ ownerId: 1, ...fields }, { name, partialFilterExpression, ...options });
 const present = { $exists: true };
 
 index('feed', { revision: 1, _id: 1 }, { revision: present });
@@ -22,6 +22,8 @@ index('byChannel', { channelId: 1, recordType: 1, checkOut: 1 }, { channelId: { 
 // checkOut leads checkIn, so a search for nights skips all the stays that are over.
 index('unitNights', { unitId: 1, checkOut: 1, checkIn: 1 }, { unitId: { $gt: '' } });
 index('allNights', { checkOut: 1, checkIn: 1, heldUnitId: 1 }, { checkOut: present });
+index('invoiceNumber', { year: 1, sequence: 1 }, { recordType: 'invoices' }, { unique: true });
+index('invoiceDate', { issueDate: 1 }, { recordType: 'invoices' });
 
 export const Record = mongoose.model('Record', recordSchema);
 

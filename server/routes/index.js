@@ -8,13 +8,13 @@ import { requireSignIn } from '../middleware/requireSignIn.js';
 import { authRoutes, openAuthRoutes } from './auth.js';
 import { channelRoutes, openChannelRoutes } from './channels.js';
 import { invoiceRoutes } from './invoices.js';
-import { openPhotoRoutes, photoRoutes } from './photos.js';
+import { photoRoutes } from './photos.js';
 import { recordRoutes } from './records.js';
 import { syncRoutes } from './sync.js';
 import { openWebsiteRoutes, websiteRoutes } from './website.js';
 
 /** What guests and booking sites ask for, outside /api. */
-export const publicRoutes = [openChannelRoutes, openPhotoRoutes, openWebsiteRoutes];
+export const publicRoutes = [openChannelRoutes, openWebsiteRoutes];
 
 // The record routes come last, so that an area's own route for a type wins.
 export const signedInRoutes = [

@@ -7,6 +7,7 @@ const OLDEST_FIRST = { createdAt: 1, _id: 1 };
 // Naming the index spares the planner its trials and keeps the cost the same in any account.
 function indexFor(filter) {
   if (filter.reservationId) return 'byReservation';
+  if (filter.issueDate) return 'invoiceDate';
   if (filter.channelId) return 'byChannel';
   return filter.unitId ? 'unitNights' : 'byType';
 }
@@ -65,7 +66,8 @@ export function recordSource(ownerId, session) {
       });
       await records.bulkWrite(commands, { session, ignoreUndefined: true }).catch((error) => {
         // The id belongs to another owner, or to a record of another type.
-        throw error.code === DUPLICATE_KEY ? new Refusal('notFound', { field: 'id' }) : error;
+        const isTakenId = error.code === DUPLICATE_KEY && error.message.includes('index: _id_');
+        throw isTakenId ? new Refusal('notFound', { field: 'id' }) : error;
       });
     },
   };
