@@ -33,7 +33,7 @@ export async function handOver(ledger, closed, successor, { by } = {}) {
  * Makes a new reservation that takes over a cancelled or no-show stay's guests, price and payments.
  * `input` holds the new one's id and whatever should differ, such as its dates.
  */
-export async function rebook(ledger, closedId, input, options = {}) {
+export async function rebook(ledger, closedId, input, { promised, ...options } = {}) {
   const closed = await requireRecord(ledger, 'reservations', closedId);
   const { id, saved } = await identify(ledger, 'reservations', input);
   if (saved && closed.rebookedAs === id) return saved;
@@ -47,6 +47,6 @@ export async function rebook(ledger, closedId, input, options = {}) {
   const { leadGuestId, createdAt, editedAt, ...inherited } = closed;
   // Without its reference, a channel that has cancelled the old stay leaves the new one alone.
   const fresh = { id, status, externalRef: null, invoiceId: null, conflict: false };
-  const record = { ...inherited, ...priceReservation(ledger, stay, closed), ...fresh };
+  const record = { ...inherited, ...priceReservation(ledger, stay, closed, promised), ...fresh };
   return handOver(ledger, closed, await storeReservation(ledger, null, record, options), options);
 }

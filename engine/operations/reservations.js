@@ -1,4 +1,5 @@
 import { todayAt } from '../catalog.js';
+import { ZERO } from '../money.js';
 import { quoteStay } from '../pricing/quote.js';
 import { totalsOf } from '../pricing/totals.js';
 import { Refusal } from '../refusal.js';
@@ -28,8 +29,18 @@ export function parseReservation(saved, input) {
   return input.childAges ? stay : { ...stay, childAges: stay.childAges.slice(0, stay.children) };
 }
 
+/** A promise binds the price, but the unit must still exist and hold the party. */
+function keepPromise(catalog, stay, saved, { price, extras }) {
+  const unpriced = { ...stay, agreedPrice: ZERO, promoCode: null, extras: [] };
+  const { problems } = quoteStay(catalog, unpriced, { saved });
+  const problem = problems.find(({ code }) => code === 'guestLimit');
+  if (problem) throw Refusal.of([problem]);
+  return { ...stay, ...totalsOf(stay, price, extras) };
+}
+
 /** A reservation's fields with their price, or a refusal with every broken rule. */
-export function priceReservation(ledger, { reprice, ...stay }, saved) {
+export function priceReservation(ledger, { reprice, ...stay }, saved, promised) {
+  if (promised) return keepPromise(ledger.catalog, stay, saved, promised);
   const today = todayAt(ledger.catalog, stay.unitId, ledger.now);
   const { priced, problems } = quoteStay(ledger.catalog, { ...stay, reprice }, { saved, today });
   if (problems.length > 0) throw Refusal.of(problems);
@@ -49,13 +60,10 @@ export async function saveReservation(ledger, input, { origin, promised, ...opti
   if (!saved && status !== 'pending' && status !== 'confirmed') {
     throw new Refusal('notANewStatus', { field: 'status' });
   }
-  const { reprice, ...fields } = stay;
   const record = {
     id,
     ...(saved ?? { ...newReservation(ledger.catalog, stay.unitId, ledger.now), status, ...origin }),
-    ...(promised
-      ? { ...fields, ...totalsOf(stay, promised.price, promised.extras) }
-      : priceReservation(ledger, { ...fields, reprice }, saved)),
+    ...priceReservation(ledger, stay, saved, promised),
   };
   if (saved && !holdsNights(saved) && changedFields(saved, record, EDIT_GROUPS.stay).length > 0) {
     throw new Refusal('stayClosed');
