@@ -1,0 +1,2 @@
+export { actions, serverFile, startStore } from './appStore.js';
+export * from './hooks.js';
