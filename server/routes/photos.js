@@ -1,6 +1,10 @@
-import { Router } from 'express';
+import { raw, Router } from 'express';
+
+import { deletePhoto, getPhoto, postCover, postPhoto } from '../controllers/photos.js';
 
 export const photoRoutes = Router();
 
-/** Needs no sign-in. Paths start at the server's root. */
-export const openPhotoRoutes = Router();
+photoRoutes.post('/units/:id/photos', raw({ limit: '15mb', type: '*/*' }), postPhoto);
+photoRoutes.get('/photos/:id', getPhoto);
+photoRoutes.post('/photos/:id/cover', postCover);
+photoRoutes.delete('/photos/:id', deletePhoto);
