@@ -10,10 +10,7 @@ import {
   TextField,
   useSchemaForm,
 } from '../src/components/index.js';
-import { renderScreen } from './support/render';
-
-const press = (name) => fireEventAsync.press(screen.getByRole('button', { name }));
-const type = (label, text) => fireEventAsync.changeText(screen.getByLabelText(label), text);
+import { press, renderScreen, type } from './support/render';
 
 function openForm(save, given) {
   const defaultValues = { name: '', from: '2027-06-01', to: '2027-08-31', pricePerNight: '' };

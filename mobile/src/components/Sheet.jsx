@@ -15,6 +15,12 @@ export function Sheet({ open, onClose, title, scroll = true, unsaved, footer, ch
   const { height } = useWindowDimensions();
   const sheet = useRef(null);
   const shown = useRef(false);
+  // The library calls the handler that it had when the slide began.
+  const latestOnClose = useRef(onClose);
+
+  useEffect(() => {
+    latestOnClose.current = onClose;
+  });
 
   useEffect(() => {
     if (open === shown.current) return;
@@ -28,7 +34,7 @@ export function Sheet({ open, onClose, title, scroll = true, unsaved, footer, ch
       ref={sheet}
       onClose={() => {
         shown.current = false;
-        onClose();
+        latestOnClose.current();
       }}
       // A stray tap beside the sheet must not throw typing away.
       closeOnTouchBackdrop={!unsaved}

@@ -11,6 +11,11 @@ import { formatsFor } from './formats.js';
 
 export const languageNames = { en: 'English', de: 'Deutsch', hr: 'Hrvatski' };
 
+export const languageOptions = Object.entries(languageNames).map(([value, label]) => ({
+  value,
+  label,
+}));
+
 const deviceLanguage =
   getLocales().find(({ languageCode }) => languageCode in languageNames)?.languageCode ?? 'en';
 

@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { renderAsync } from '@testing-library/react-native';
+import { fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
 
 import { Text } from '../../src/components/index.js';
 import { routes } from '../../src/navigation/routes/index.js';
@@ -27,3 +27,7 @@ export function renderScreen(Component, params) {
     </Providers>,
   );
 }
+
+export const press = (name) => fireEventAsync.press(screen.getByRole('button', { name }));
+
+export const type = (label, text) => fireEventAsync.changeText(screen.getByLabelText(label), text);

@@ -14,6 +14,12 @@ const keyboards = {
   text: {},
   name: { autoCapitalize: 'words', autoCorrect: false },
   multiline: { multiline: true, textAlignVertical: 'top' },
+  address: {
+    multiline: true,
+    textAlignVertical: 'top',
+    autoCapitalize: 'words',
+    autoCorrect: false,
+  },
   email: { ...verbatim, inputMode: 'email' },
   phone: { inputMode: 'tel' },
   url: { ...verbatim, inputMode: 'url' },
@@ -23,6 +29,8 @@ const keyboards = {
   integer: { inputMode: 'numeric' },
   decimal: { inputMode: 'decimal' },
 };
+
+const heights = { multiline: 96, address: 72 };
 
 export function Input({ label, variant = 'text', value, onChange, onBlur, ...rest }) {
   const { error, icon, suffix, trailing, disabled, ...inputProps } = rest;
@@ -51,7 +59,7 @@ export function Input({ label, variant = 'text', value, onChange, onBlur, ...res
         style={{
           flex: 1,
           minWidth: 0,
-          minHeight: variant === 'multiline' ? 96 : sizes.control - 2,
+          minHeight: heights[variant] ?? sizes.control - 2,
           paddingLeft: icon ? 8 : 14,
           paddingRight: suffix ? 4 : 14,
           paddingVertical: 14,

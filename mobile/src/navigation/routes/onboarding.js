@@ -1,1 +1,5 @@
-export const onboardingRoutes = {};
+import { OnboardingScreen } from '../../screens/onboarding/OnboardingScreen';
+
+export const onboardingRoutes = {
+  Onboarding: { screen: OnboardingScreen, path: 'welcome', stage: 'onboarding' },
+};

@@ -1,0 +1,44 @@
+import { CHARGE_BY, extraSchema } from '@rentals/engine';
+import { useTranslation } from 'react-i18next';
+
+import { ActiveCard, RecordEditor, withRecord } from '../../components/catalog/RecordEditor';
+import { useRecordForm } from '../../components/catalog/useRecordForm.js';
+import { AmountField, Card, FieldRow, SelectField, TextField } from '../../components/index.js';
+
+const blank = { name: '', price: '', chargeBy: 'perStay', taxRate: '0', active: true };
+
+function ExtraForm({ record }) {
+  const { t } = useTranslation('catalog');
+  const editor = useRecordForm({ type: 'extras', record, schema: extraSchema, blank });
+  const { form } = editor;
+
+  return (
+    <RecordEditor
+      editor={editor}
+      overline={t('extra.title')}
+      title={record?.name ?? t('extra.new')}>
+      <Card>
+        <TextField form={form} name="name" label={t('name')} placeholder={t('extra.example')} />
+        <FieldRow>
+          <AmountField form={form} name="price" label={t('extra.price')} />
+          <TextField
+            form={form}
+            name="taxRate"
+            variant="decimal"
+            suffix="%"
+            label={t('extra.taxRate')}
+          />
+        </FieldRow>
+        <SelectField
+          form={form}
+          name="chargeBy"
+          label={t('extra.chargeBy')}
+          options={CHARGE_BY.map((value) => ({ value, label: t(`extra.charged.${value}`) }))}
+        />
+      </Card>
+      {record && <ActiveCard form={form} hint={t('activeHint')} />}
+    </RecordEditor>
+  );
+}
+
+export const ExtraFormScreen = withRecord('extras', ExtraForm);
