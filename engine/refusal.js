@@ -25,9 +25,11 @@ export class Refusal extends Error {
   toJSON() {
     const named = this.problems.filter((problem) => problem.field).reverse();
     const fields = Object.fromEntries(named.map((each) => [each.field, describeProblem(each)]));
+    const lockedUntil = this.problems[0].params?.lockedUntil;
     return {
       code: this.code,
       message: this.message,
+      ...(lockedUntil && { lockedUntil }),
       ...(named.length > 0 && { fields }),
       problems: this.problems,
     };

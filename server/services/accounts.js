@@ -1,32 +1,42 @@
 import { randomUUID } from 'node:crypto';
-import bcrypt from 'bcrypt';
-import { z } from 'zod';
+import mongoose from 'mongoose';
 
-import { newOwner, parse, Refusal } from '#engine';
-import { email } from '#engine/schemas/fields.js';
+import { createLedger, EMPTY_CATALOG, newOwner, Refusal } from '#engine';
+import { settings } from '../config.js';
 import { Account } from '../models/Account.js';
+import { now } from './clock.js';
+import { hashPassword } from './passwords.js';
+import { recordSource } from './recordSource.js';
 import { startSignIn } from './signIns.js';
-import { read, write } from './writePath.js';
 
-const credentialsSchema = z.object({ email, password: z.string().min(8).max(72) });
+const FIRST_REVISION = 1;
 
-export async function signUp(input, device) {
-  const credentials = parse(credentialsSchema, input);
-  const id = randomUUID();
-  const passwordHash = await bcrypt.hash(credentials.password, 10);
-  await Account.create({ _id: id, email: credentials.email, passwordHash });
-  const owner = await write(id, (ledger) => ledger.put('owner', newOwner({ id, ...credentials })));
-  return { token: await startSignIn(id, device), owner };
+function explainDuplicate(error) {
+  if (error.keyPattern?.isFirst) throw new Refusal('signUpClosed');
+  if (error.keyPattern?.email) throw new Refusal('emailTaken', { field: 'email' });
+  throw error;
 }
 
-export async function logIn(input, device) {
-  const credentials = parse(credentialsSchema, input);
-  const account = await Account.findOne({ email: credentials.email }).lean();
-  if (!account || !(await bcrypt.compare(credentials.password, account.passwordHash))) {
-    throw new Refusal('signInRequired');
-  }
-  return {
-    token: await startSignIn(account._id, device),
-    owner: (await read(account)).catalog.owner,
+/** Creates the account and its owner record together, and signs the device in. */
+export async function signUp({ email, password, language }, device) {
+  const onlyFirst = settings.signup === 'first';
+  if (onlyFirst && (await Account.exists({}))) throw new Refusal('signUpClosed');
+
+  const id = randomUUID();
+  const account = {
+    _id: id,
+    email,
+    passwordHash: await hashPassword(password),
+    revision: FIRST_REVISION,
+    ...(onlyFirst && { isFirst: true }),
   };
+  const ledger = createLedger({ catalog: EMPTY_CATALOG, now: now(), revision: FIRST_REVISION });
+  const owner = ledger.put('owner', { ...newOwner({ id, email }), language });
+  await mongoose.connection
+    .transaction(async (session) => {
+      await Account.create(account);
+      await recordSource(id, session).store(ledger.changes());
+    })
+    .catch(explainDuplicate);
+  return { token: await startSignIn(id, device), owner };
 }

@@ -15,7 +15,7 @@ const BUSINESS = {
  * An API client. `request` gives `{status, headers, body}`. `get`, `post` and `remove` give the body
  * of an answer that must succeed, and `list` follows `next` to the end. Paths leave out /api.
  */
-function clientOf(server, token) {
+export function clientOf(server, token) {
   async function request(method, path, data) {
     const response = await fetch(`${server.url}/api${path}`, {
       method,
