@@ -2,9 +2,13 @@ import { after, before } from 'node:test';
 import { buildWebApp } from '../../scripts/support/webBuild.js';
 import { newHost, startServer } from '../../server/test/support/harness.js';
 import { launchBrowser, openDevice } from './browser.js';
-import { signIn } from './signIn.js';
 
 export { screenshot } from './browser.js';
+
+function storedSession(server, { token, owner }) {
+  const session = { name: 'rentals.session', value: JSON.stringify({ token, ownerId: owner.id }) };
+  return { origins: [{ origin: server.url, localStorage: [session] }] };
+}
 
 /**
  * Starts the real server and Chromium, building the browser app first if it is stale. `browserArgs`
@@ -24,11 +28,14 @@ export async function startApp({ browserArgs, ...serverOptions } = {}) {
    * to Playwright's context. The test `t` closes the device, and fails if the page threw.
    */
   async function open(t, { host, path = '/', clock = serverOptions.clock, ...options } = {}) {
-    const { page, close } = await openDevice(browser, { baseURL: server.url, ...options });
+    const { page, close } = await openDevice(browser, {
+      baseURL: server.url,
+      storageState: host && storedSession(server, host),
+      ...options,
+    });
     t?.after(close);
     if (clock) await page.clock.setSystemTime(clock);
-    if (host) await signIn(page, host);
-    if (!host || path !== '/') await page.goto(path);
+    await page.goto(path);
     return page;
   }
 

@@ -25,6 +25,8 @@ export async function installPackages() {
   // Native packages ship their binaries. The one install script that does more downloads Sentry's
   // upload tool, which only store builds use.
   const options = ['--ignore-scripts', '--include=dev', '--no-audit', '--no-fund'];
+  // An install from a git address hands its own options down.
+  options.push('--global=false', '--install-links=false');
   await mustSucceed(
     run('npm', [...command, ...options, '--loglevel=error'], { show: true }),
     'The packages could not be installed. Check the connection and try again.',
