@@ -23,7 +23,7 @@ function ButtonFrame({ variant, icon, iconSize, onPress, busy, style, children, 
   return (
     <Tappable
       aria-busy={working}
-      onPress={working ? undefined : () => action.run()}
+      onPress={working ? undefined : () => void action.run()}
       style={[
         {
           flexDirection: 'row',

@@ -94,6 +94,7 @@ function Toast({ toast }) {
 export function PromptHost() {
   const question = usePrompts((state) => state.questions[0]);
   const toast = usePrompts((state) => state.toast);
+  useEffect(() => () => usePrompts.setState(usePrompts.getInitialState()), []);
   return (
     <>
       {question && <Question key={question.key} question={question} />}

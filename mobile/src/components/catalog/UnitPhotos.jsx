@@ -48,7 +48,7 @@ export function UnitPhotos({ unit }) {
             <Tappable
               key={id}
               label={t('photos.number', { number: index + 1 })}
-              onPress={() => manage.run(id, index)}>
+              onPress={() => void manage.run(id, index)}>
               <UnitPhoto id={id} width={200} height={140} />
               {index === 0 && (
                 <Stack position="absolute" top={8} left={8}>
