@@ -1,0 +1,38 @@
+import { randomBytes } from 'node:crypto';
+import axios from 'axios';
+import { dateIn } from '#engine';
+import { createCatalog, owner } from './catalog.js';
+import { drawHouse } from './pictures.js';
+import { bookDirectly, liveThrough, planSeason } from './season.js';
+
+async function signUp(serverUrl, credentials) {
+  const api = axios.create({ baseURL: `${serverUrl}/api/`, proxy: false });
+  api.interceptors.response.use(
+    (response) => response.data,
+    ({ config, response, message }) => {
+      throw new Error(`${config.url}: ${response?.data.error?.message ?? message}`);
+    },
+  );
+  const { token } = await api.post('auth/signup', credentials);
+  api.defaults.headers.common.Authorization = `Bearer ${token}`;
+  return api;
+}
+
+/** Signs an invented host up and enters a season through the API, as the app would. */
+export async function createDemoAccount(serverUrl) {
+  const credentials = {
+    email: 'demo@example.com',
+    password: `demo-${randomBytes(3).toString('hex')}`,
+  };
+  const { post } = await signUp(serverUrl, credentials);
+  const today = dateIn(owner.timezone, Date.now());
+  const { units, extras } = await createCatalog(post, today);
+  for (const [number, unit] of units.entries()) {
+    const headers = { 'Content-Type': 'image/jpeg' };
+    await post(`units/${unit.id}/photos`, await drawHouse(number), { headers });
+  }
+  for (const stay of planSeason(units, today)) {
+    await liveThrough(post, stay, await bookDirectly(post, stay, extras), today);
+  }
+  return credentials;
+}
