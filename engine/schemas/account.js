@@ -27,3 +27,4 @@ export const secondStepSchema = z.object({ challenge: text(), code });
 export const passwordSchema = z.object({ password });
 export const passwordChangeSchema = z.object({ password, newPassword });
 export const twoStepOffSchema = z.object({ password, code });
+export const resetSchema = z.object({ code, newPassword });
