@@ -8,7 +8,7 @@ const app = appForTests();
 
 const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
 const field = (page, label) => page.getByLabel(label, { exact: true }).filter({ visible: true });
-const untilToday = (page) => page.getByRole('tab', { name: 'Today' }).waitFor();
+const untilSignedIn = (page) => page.getByRole('tab', { name: 'Settings' }).waitFor();
 
 async function signIn(page, { email, password }) {
   await field(page, 'Email').fill(email);
@@ -42,7 +42,7 @@ test('a host who forgot the password resets it with the emailed code', async (t)
   await screenshot(page, 'auth-reset');
   await field(page, 'Code').fill(/Your code is (\d{6})/.exec(app.server.output)[1]);
   await press(page, 'Save and sign in');
-  await untilToday(page);
+  await untilSignedIn(page);
   const renewed = { email: host.email, password: 'a new passphrase' };
   assert.equal((await host.request('POST', '/auth/login', renewed)).status, 200);
 });
@@ -68,7 +68,7 @@ test('two-step guards a second device, which is wiped when its sign-in is ended'
   await field(tablet, 'Recovery code').fill(recoveryCode);
   await screenshot(tablet, 'auth-second-step');
   await press(tablet, 'Sign in');
-  await untilToday(tablet);
+  await untilSignedIn(tablet);
 
   await press(phone, 'I have saved them');
   await phone.getByText('Recovery codes left: 9').waitFor();

@@ -38,6 +38,7 @@ const environmentSchema = z.object({
     .max(1440, 'must be at most 1440, one day')
     .default(15),
   CHANNEL_ALLOW_HOSTS: z.string().default(''),
+  SENTRY_DSN: address(/^https?$/, 'https://key@sentry.example.com/1').optional(),
   TRUST_PROXY: wholeNumber(9).default(0),
   LOG_LEVEL: oneOf('debug', 'info', 'warn', 'error', 'silent').default('info'),
 });
@@ -76,6 +77,7 @@ export const settings = {
   channelAllowHosts: environment.CHANNEL_ALLOW_HOSTS.toLowerCase()
     .split(/[\s,]+/)
     .filter(Boolean),
+  sentryDsn: environment.SENTRY_DSN,
   trustProxy: environment.TRUST_PROXY,
   logLevel: environment.LOG_LEVEL,
   // Follows `port`, which the server sets once it listens: with PORT=0 it is not known before.

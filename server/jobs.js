@@ -1,5 +1,7 @@
+import { startRequestJob } from './services/bookingRequests.js';
+
 /** Each job starts its own schedule and gives back the function that stops it. */
-const JOBS = [];
+const JOBS = [startRequestJob];
 
 export function startJobs() {
   const stops = JOBS.map((start) => start());

@@ -34,7 +34,7 @@ export const accountProblems = {
     de: 'Dieser Code ist falsch oder bereits verwendet. Geben Sie den nächsten aus der App ein.',
     hr: 'Ovaj je kod netočan ili već iskorišten. Unesite sljedeći koji aplikacija prikaže.',
   },
-  locked: {
+  signInLocked: {
     status: 423,
     en: 'Too many wrong attempts. Sign-in is locked until {{lockedUntil, instant}}.',
     de: 'Zu viele Fehlversuche. Die Anmeldung ist bis {{lockedUntil, instant}} gesperrt.',

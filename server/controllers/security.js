@@ -5,6 +5,7 @@ import {
   passwordSchema,
   twoStepOffSchema,
 } from '#engine/schemas/account.js';
+import { settings } from '../config.js';
 import { changePassword } from '../services/passwords.js';
 import { endSignIn, listSignIns } from '../services/signIns.js';
 import { offerTwoStep, turnOffTwoStep, turnOnTwoStep, twoStepStatus } from '../services/twoStep.js';
@@ -39,4 +40,8 @@ export async function postTwoStepOn(req, res) {
 export async function postTwoStepOff(req, res) {
   await turnOffTwoStep(req.ownerId, parse(twoStepOffSchema, req.body));
   res.status(204).end();
+}
+
+export function getCrashReports(req, res) {
+  res.json({ dsn: settings.sentryDsn ?? null });
 }

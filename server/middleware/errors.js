@@ -10,7 +10,7 @@ const isOutage = (error) =>
   error instanceof MongoServerSelectionError ||
   error.errorLabels?.length > 0;
 
-function asRefusal(error, req) {
+export function asRefusal(error, req) {
   if (error instanceof Refusal) return error;
   if (error.type === 'entity.too.large') {
     return new Refusal('bodyTooLarge', { params: { limit: `${error.limit / 2 ** 20} MB` } });

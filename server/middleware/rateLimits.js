@@ -28,3 +28,5 @@ export const limitCodeMails = [
     keyGenerator: (req) => parse(emailSchema, req.body).email,
   }),
 ];
+
+export const limitBookingForms = atMost(200, 15);

@@ -8,6 +8,7 @@ import {
   postSignUp,
 } from '../controllers/auth.js';
 import {
+  getCrashReports,
   getSignIns,
   getTwoStep,
   postPassword,
@@ -27,6 +28,7 @@ openAuthRoutes.post('/auth/2fa', limitSignIns, postSecondStep);
 
 export const authRoutes = Router();
 
+authRoutes.get('/crash-reports', getCrashReports);
 authRoutes.post('/auth/logout', postLogOut);
 authRoutes.post('/auth/password', limitSignIns, postPassword);
 authRoutes.get('/auth/sessions', getSignIns);

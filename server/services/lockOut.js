@@ -8,7 +8,7 @@ const LOCK_MINUTES = 15;
 
 function refuseIfFull(count) {
   if (count?.failures >= MAX_FAILURES) {
-    throw new Refusal('locked', { params: { lockedUntil: count.forgetAt } });
+    throw new Refusal('signInLocked', { params: { lockedUntil: count.forgetAt } });
   }
 }
 

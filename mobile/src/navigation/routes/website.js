@@ -1,1 +1,5 @@
-export const websiteRoutes = {};
+import { WebsiteScreen } from '../../screens/website/WebsiteScreen';
+
+export const websiteRoutes = {
+  Website: { screen: WebsiteScreen, path: 'website' },
+};
