@@ -1,15 +1,20 @@
 import { useEffect } from 'react';
 
+import { CrashGuard } from './components/crash/CrashGuard';
 import { SlowCallSpinner } from './components/sync/SlowCallSpinner';
 import { Shell } from './navigation/Shell';
 import { Providers } from './Providers';
+import { useCrashReports } from './store/crashReportActions.js';
 import { startStore } from './store/index.js';
 
 export function App() {
   useEffect(() => startStore(), []);
+  useCrashReports();
   return (
     <Providers>
-      <Shell />
+      <CrashGuard>
+        <Shell />
+      </CrashGuard>
       <SlowCallSpinner />
     </Providers>
   );

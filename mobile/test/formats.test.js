@@ -1,7 +1,7 @@
 import { toAmount } from '@rentals/engine';
+import { formatsFor } from '@rentals/engine/formats.js';
 import fc from 'fast-check';
 
-import { formatsFor } from '../src/i18n/formats.js';
 import { i18n, useRegion } from '../src/i18n/index.js';
 import { countryOptions, defaultsIn, deviceCountry } from '../src/i18n/places.js';
 import { palettes } from '../src/theme/palettes.js';

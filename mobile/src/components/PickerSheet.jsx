@@ -27,6 +27,9 @@ export function PickerSheet({ open, onClose, title, options, value, multiple, on
     ? options.filter(({ label, hint = '' }) => plain(`${label} ${hint}`).includes(wanted))
     : options;
   const isChosen = (option) => (multiple ? value.includes(option.value) : value === option.value);
+  // In a long list the current choice would be out of sight.
+  const listed =
+    searchable && !multiple ? [...found].sort((a, b) => isChosen(b) - isChosen(a)) : found;
 
   function close() {
     setQuery('');
@@ -56,7 +59,7 @@ export function PickerSheet({ open, onClose, title, options, value, multiple, on
         </Stack>
       )}
       <FlatList
-        data={found}
+        data={listed}
         keyExtractor={(option) => String(option.value)}
         keyboardShouldPersistTaps="handled"
         initialNumToRender={SEARCH_FROM}

@@ -1,7 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
-import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePrompts } from '../services/prompts.js';
@@ -11,6 +10,7 @@ import { Icon } from './Icon';
 import { Row, Stack } from './layout';
 import { OptionRow } from './OptionRow';
 import { Sheet } from './Sheet';
+import { SlideIn } from './SlideIn';
 import { Text } from './Text';
 
 // The answer is given only once the sheet has gone: iOS cannot open a second one before that.
@@ -63,8 +63,8 @@ function Toast({ toast }) {
   }, [toast]);
 
   return (
-    <Animated.View
-      entering={FadeInUp.duration(180)}
+    <SlideIn
+      from="above"
       style={{
         position: 'absolute',
         top: top + 12,
@@ -87,7 +87,7 @@ function Toast({ toast }) {
           {toast.message}
         </Text>
       </Row>
-    </Animated.View>
+    </SlideIn>
   );
 }
 

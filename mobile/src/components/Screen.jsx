@@ -2,11 +2,12 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, useColors } from '../theme/index.js';
 import { IconButton } from './Button';
+import { FormScroll } from './FormScroll';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
 
@@ -81,9 +82,8 @@ export function Screen({
       style={{ flex: 1, paddingTop: top, backgroundColor: colors.page }}>
       {hasTitleBar && <TitleBar {...heading} onBack={goBack} />}
       {scroll ? (
-        <ScrollView
+        <FormScroll
           ref={scrollRef}
-          keyboardShouldPersistTaps="handled"
           contentContainerStyle={{
             ...column,
             gap: 16,
@@ -92,7 +92,7 @@ export function Screen({
             paddingBottom: footer ? 24 : clearance,
           }}>
           {children}
-        </ScrollView>
+        </FormScroll>
       ) : (
         <Stack {...column} flex={1} minHeight={0}>
           {children}

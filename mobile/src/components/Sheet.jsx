@@ -1,46 +1,29 @@
-import { useEffect, useRef } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions } from 'react-native';
-import ActionSheet from 'react-native-actions-sheet';
+import { Keyboard, useWindowDimensions } from 'react-native';
 
 import { corners, sizes, useColors } from '../theme/index.js';
 import { IconButton } from './Button';
+import { FormScroll } from './FormScroll';
 import { Row, Stack } from './layout';
+import { SheetFrame } from './SheetFrame';
 import { Text } from './Text';
 
-/** `onClose` runs once the sheet has slid away, whether it was dismissed or `open` went false. */
-export function Sheet({ open, onClose, title, scroll = true, unsaved, footer, children }) {
+function ShownSheet({ open, onGone, title, scroll = true, unsaved, footer, children }) {
   const { t } = useTranslation();
   const colors = useColors();
   const { height } = useWindowDimensions();
-  const sheet = useRef(null);
-  const shown = useRef(false);
-  // The library calls the handler that it had when the slide began.
-  const latestOnClose = useRef(onClose);
+  const [dismissed, setDismissed] = useState(false);
 
-  useEffect(() => {
-    latestOnClose.current = onClose;
-  });
-
-  useEffect(() => {
-    if (open === shown.current) return;
-    shown.current = open;
-    if (open) sheet.current.show();
-    else sheet.current.hide();
-  }, [open]);
+  useLayoutEffect(() => void Keyboard.dismiss(), []);
 
   return (
-    <ActionSheet
-      ref={sheet}
-      onClose={() => {
-        shown.current = false;
-        latestOnClose.current();
-      }}
-      // A stray tap beside the sheet must not throw typing away.
-      closeOnTouchBackdrop={!unsaved}
-      overlayColor={colors.scrim}
-      defaultOverlayOpacity={0.55}
-      containerStyle={{
+    <SheetFrame
+      open={open && !dismissed}
+      onGone={onGone}
+      title={title}
+      unsaved={unsaved}
+      style={{
         maxWidth: sizes.column,
         backgroundColor: colors.card,
         borderTopLeftRadius: corners.card,
@@ -55,15 +38,13 @@ export function Sheet({ open, onClose, title, scroll = true, unsaved, footer, ch
             variant="soft"
             icon="close"
             label={t('close')}
-            onPress={() => sheet.current.hide()}
+            onPress={() => setDismissed(true)}
           />
         </Row>
         {scroll ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{ gap: 16, paddingHorizontal: 20, paddingBottom: 4 }}>
+          <FormScroll contentContainerStyle={{ gap: 16, paddingHorizontal: 20, paddingBottom: 4 }}>
             {children}
-          </ScrollView>
+          </FormScroll>
         ) : (
           children
         )}
@@ -73,6 +54,28 @@ export function Sheet({ open, onClose, title, scroll = true, unsaved, footer, ch
           </Stack>
         )}
       </Stack>
-    </ActionSheet>
+    </SheetFrame>
   );
+}
+
+/**
+ * `onClose` runs once the sheet has gone, whether it was dismissed or `open` went false. While
+ * `unsaved`, a stray tap beside the sheet does not dismiss it.
+ */
+export function Sheet({ open, onClose, ...content }) {
+  const [shown, setShown] = useState(false);
+  // A frame holds on to the handler that it had when it began to slide away.
+  const latestOnClose = useRef(onClose);
+
+  useLayoutEffect(() => {
+    latestOnClose.current = onClose;
+  });
+
+  const onGone = useCallback(() => {
+    setShown(false);
+    latestOnClose.current();
+  }, []);
+
+  if (open && !shown) setShown(true);
+  return shown ? <ShownSheet open={open} onGone={onGone} {...content} /> : null;
 }

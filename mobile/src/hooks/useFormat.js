@@ -1,7 +1,7 @@
+import { formatsFor } from '@rentals/engine/formats.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatsFor } from '../i18n/formats.js';
 import { useRegion } from '../i18n/index.js';
 
 export function useFormat() {

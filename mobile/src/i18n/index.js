@@ -1,4 +1,5 @@
 import { problemTexts } from '@rentals/engine';
+import { formatsFor } from '@rentals/engine/formats.js';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
@@ -7,7 +8,6 @@ import { create } from 'zustand';
 import * as de from '../locales/de/index.js';
 import * as en from '../locales/en/index.js';
 import * as hr from '../locales/hr/index.js';
-import { formatsFor } from './formats.js';
 
 export const languageNames = { en: 'English', de: 'Deutsch', hr: 'Hrvatski' };
 

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { guardScreen } from '../components/crash/CrashGuard';
 import { useColors } from '../theme/index.js';
 import { routes } from './routes/index.js';
 import { TabBar, tabIcons } from './TabBar';
@@ -18,7 +19,10 @@ const pathsOf = (names) => Object.fromEntries(names.map((name) => [name, routes[
 
 function TabPages() {
   return (
-    <Tabs.Navigator tabBar={(bar) => <TabBar {...bar} />} screenOptions={{ headerShown: false }}>
+    <Tabs.Navigator
+      tabBar={(bar) => <TabBar {...bar} />}
+      screenLayout={guardScreen}
+      screenOptions={{ headerShown: false }}>
       {tabNames.map((name) => (
         <Tabs.Screen key={name} name={name} component={routes[name].screen} />
       ))}
@@ -52,7 +56,7 @@ export function Navigation({ stage, ...container }) {
       documentTitle={{ enabled: false }}
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } }}
       {...container}>
-      <Pages.Navigator screenOptions={{ headerShown: false }}>
+      <Pages.Navigator screenLayout={guardScreen} screenOptions={{ headerShown: false }}>
         {hasTabs && <Pages.Screen name="Tabs" component={TabPages} />}
         {pageNames(stage).map((name) => (
           <Pages.Screen key={name} name={name} component={routes[name].screen} />

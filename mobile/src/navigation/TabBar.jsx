@@ -22,11 +22,22 @@ export function TabBar({ state, navigation, insets }) {
   return (
     <Row
       position="absolute"
-      left={10}
-      right={10}
-      bottom={insets.bottom + 10}
+      left={0}
+      right={0}
+      bottom={0}
+      padding={10}
+      paddingBottom={insets.bottom + 10}
       justifyContent="center"
       pointerEvents="box-none">
+      {/* Content slides under the bar, and must not come out again below it. */}
+      <Row
+        position="absolute"
+        top={10 + sizes.tabBar / 2}
+        left={0}
+        right={0}
+        bottom={0}
+        backgroundColor="page"
+      />
       <Row
         role="tablist"
         flex={1}

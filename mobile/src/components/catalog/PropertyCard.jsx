@@ -26,7 +26,7 @@ export function PropertyCard({ property, units, onPress }) {
             ) : (
               <Pill tone="brand" label={t('unit.total', { count: units.length })} />
             )}
-            {beds > 0 && <Pill tone="warm" label={t('common:guests', { count: beds })} />}
+            {beds > 0 && <Pill tone="warm" label={t('property.sleeps', { beds })} />}
           </Row>
         </Stack>
         <Icon name="chevron-right" color="ink-soft" />

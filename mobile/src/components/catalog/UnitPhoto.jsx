@@ -11,6 +11,7 @@ export function UnitPhoto({ id, icon = 'image-outline', width, height = width })
   const source = useMemo(() => id && photoSource(id), [id]);
   return (
     <Stack
+      aria-hidden
       width={width}
       height={height}
       alignItems="center"

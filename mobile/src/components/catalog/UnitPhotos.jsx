@@ -47,7 +47,7 @@ export function UnitPhotos({ unit }) {
           {unit.photos.map((id, index) => (
             <Tappable
               key={id}
-              label={t('photos.number', { number: index + 1 })}
+              label={index === 0 ? t('photos.cover') : t('photos.number', { number: index + 1 })}
               onPress={() => void manage.run(id, index)}>
               <UnitPhoto id={id} width={200} height={140} />
               {index === 0 && (

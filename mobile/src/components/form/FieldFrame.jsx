@@ -1,3 +1,6 @@
+import { Children } from 'react';
+import { View } from 'react-native';
+
 import { corners, sizes, useColors } from '../../theme/index.js';
 import { Icon } from '../Icon';
 import { Row, Stack } from '../layout';
@@ -17,14 +20,14 @@ export function FieldError({ error }) {
 }
 
 /** The label above a control, and its error or hint below. */
-export function FieldFrame({ label, hint, error, children }) {
+export function FieldFrame({ ref, label, hint, error, children }) {
   return (
-    <Stack gap={6}>
+    <View ref={ref} style={{ gap: 6 }}>
       <Text variant="label">{label}</Text>
       {children}
       <FieldError error={error} />
       {hint && !error ? <Text variant="caption">{hint}</Text> : null}
-    </Stack>
+    </View>
   );
 }
 
@@ -32,8 +35,8 @@ export function FieldFrame({ label, hint, error, children }) {
 export function FieldRow({ children }) {
   return (
     <Row flexWrap="wrap" columnGap={12} rowGap={16} alignItems="flex-start">
-      {children.map((field, index) => (
-        <Stack key={index} flexGrow={1} flexShrink={1} flexBasis={140}>
+      {Children.toArray(children).map((field) => (
+        <Stack key={field.key} flexGrow={1} flexShrink={1} flexBasis={140}>
           {field}
         </Stack>
       ))}

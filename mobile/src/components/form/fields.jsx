@@ -1,6 +1,9 @@
+import { useContext, useEffect, useRef } from 'react';
+import { View } from 'react-native';
+
 import { useField } from '../../hooks/useSchemaForm.js';
 import { useFormat } from '../../hooks/useFormat.js';
-import { Stack } from '../layout';
+import { RevealContext } from '../FormScroll';
 import { Segmented } from '../Segmented';
 import { DateInput } from './DateInput';
 import { FieldError, FieldFrame } from './FieldFrame';
@@ -9,13 +12,32 @@ import { Select } from './Select';
 import { Stepper } from './Stepper';
 import { Toggle } from './Toggle';
 
+/** `useField`, where the form's first mistake also scrolls its `frame` into sight. */
+function useFramedField(form, name, afterChange) {
+  const { ref, ...field } = useField(form, name, afterChange);
+  const reveal = useContext(RevealContext);
+  const frame = useRef(null);
+  const input = useRef(null);
+
+  useEffect(() => {
+    ref({
+      focus() {
+        input.current?.focus();
+        if (frame.current) reveal(frame.current);
+      },
+    });
+  }, [ref, reveal]);
+
+  return { frame, input, field };
+}
+
 /** Binds a control that stands under its label to `form`'s field `name`. */
 function framed(Control) {
   return function Field({ form, name, hint, onChange, ...rest }) {
-    const field = useField(form, name, onChange);
+    const { frame, input, field } = useFramedField(form, name, onChange);
     return (
-      <FieldFrame label={rest.label} hint={hint} error={field.error}>
-        <Control {...field} {...rest} />
+      <FieldFrame ref={frame} label={rest.label} hint={hint} error={field.error}>
+        <Control ref={input} {...field} {...rest} />
       </FieldFrame>
     );
   };
@@ -24,12 +46,12 @@ function framed(Control) {
 /** Binds a control that carries its own label. */
 function inline(Control) {
   return function Field({ form, name, onChange, ...rest }) {
-    const field = useField(form, name, onChange);
+    const { frame, field } = useFramedField(form, name, onChange);
     return (
-      <Stack gap={6}>
+      <View ref={frame} style={{ gap: 6 }}>
         <Control value={field.value} onChange={field.onChange} {...rest} />
         <FieldError error={field.error} />
-      </Stack>
+      </View>
     );
   };
 }
