@@ -59,3 +59,9 @@ export function ownerAfterNumber(owner, number) {
   const [year, sequence] = parts.slice(1).map(Number);
   return nextSequence(owner, year) > sequence ? {} : counterAfter(owner, { year, sequence });
 }
+
+/** The catalog as it will be one number on: a correction's credit note takes its number first. */
+export function oneNumberOn(catalog, now) {
+  const { owner } = catalog;
+  return { ...catalog, owner: { ...owner, ...counterAfter(owner, nextNumber(catalog, now)) } };
+}

@@ -1,1 +1,5 @@
-export const financeRoutes = {};
+import { FinanceScreen } from '../../screens/finance/FinanceScreen';
+
+export const financeRoutes = {
+  Finance: { screen: FinanceScreen, path: 'finance' },
+};

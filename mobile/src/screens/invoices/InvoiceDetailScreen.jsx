@@ -1,0 +1,5 @@
+import { IssuedInvoice } from '../../components/invoices/IssuedInvoice';
+
+export function InvoiceDetailScreen({ route }) {
+  return <IssuedInvoice id={route.params.id} />;
+}
