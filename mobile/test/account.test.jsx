@@ -1,3 +1,4 @@
+import { editWebsite } from '@rentals/engine/website/record.js';
 import * as Sentry from '@sentry/react-native';
 import { screen } from '@testing-library/react-native';
 
@@ -53,6 +54,17 @@ test('publishing checks the subdomain, and needs a connection', async () => {
   await app.set({ offline: true });
   expect(screen.getByText('Needs connection')).toBeTruthy();
   expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
+});
+
+test("the website's form takes another device's edit and keeps what was typed", async () => {
+  const app = await openApp();
+  await renderScreen(WebsiteScreen);
+  await type('Title', 'Typed here');
+  await app.run(async (ledger) =>
+    ledger.put('website', await editWebsite(ledger, { subdomain: 'elsewhere', title: 'Theirs' })),
+  );
+  expect(screen.getByLabelText('Subdomain')).toHaveDisplayValue('elsewhere');
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Typed here');
 });
 
 test('a crashed screen can be tried again, and without a DSN nothing is reported', async () => {

@@ -11,6 +11,8 @@ import { seal, unseal } from './sealing.js';
 import { write } from './writePath.js';
 
 const RECOVERY_CODES = 10;
+// Recovery codes are copied by hand, and have these letters but not these digits.
+const LOOK_ALIKES = { 0: 'O', 1: 'I', 8: 'B' };
 
 // 80 random bits need no key or salt, so recovery codes still work if SECRET is lost.
 const hashRecoveryCode = (code) => createHash('sha256').update(code).digest('base64url');
@@ -33,7 +35,7 @@ function stepOf(sealedSecret, code) {
 
 /** If `code` is good, the write that spends it, which matches nothing the second time. */
 function spending({ sealedSecret, lastStep, recoveryHashes }, code) {
-  const hash = hashRecoveryCode(code);
+  const hash = hashRecoveryCode(code.replace(/[018]/g, (digit) => LOOK_ALIKES[digit]));
   if (recoveryHashes.includes(hash)) {
     const unused = { 'twoStep.recoveryHashes': hash };
     return { unused, spend: { $pull: unused } };

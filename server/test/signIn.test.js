@@ -215,10 +215,10 @@ describe('two-step verification', () => {
     assert.equal((await logIn(renewed)).status, 200);
   });
 
-  test('takes a recovery code once, in any letter case', async () => {
+  test('takes a recovery code once, as copied by hand', async () => {
     const host = await withTwoStep();
     const challenges = await times(2, host.challenge);
-    const code = host.recoveryCodes[3].toLowerCase();
+    const code = host.recoveryCodes[3].replaceAll('O', '0').replaceAll('I', '1').toLowerCase();
     assert.deepEqual(
       statuses(await times(2, (n) => second(challenges[n], code, either(n)))),
       [200, 401],

@@ -3,12 +3,14 @@ import Constants from 'expo-constants';
 // The SDK's other integrations gather breadcrumbs, requests, console lines and device data.
 const INTEGRATIONS = ['ReactNativeErrorHandlers', 'GlobalHandlers', 'RewriteFrames', 'Dedupe'];
 
+const APP_SCRIPT = /^app:\/\/\/[\w.-]+\.(js|bundle|jsbundle)$/;
+
 let reporter = null;
 
-/** A line of a message can pass for a frame, but it has no place in a file. */
+/** The SDK can take a line of the message for a frame, so only those in the app's script are kept. */
 const codeFrames = (frames = []) =>
   frames
-    .filter((frame) => frame.lineno && frame.colno !== undefined)
+    .filter(({ filename }) => APP_SCRIPT.test(filename))
     .map(({ filename, function: name, lineno, colno }) => ({
       filename,
       function: name,
@@ -17,7 +19,7 @@ const codeFrames = (frames = []) =>
     }));
 
 /** Builds the report from what is known to be safe. An error's message may quote a passport. */
-export function withoutPersonalData({ event_id, timestamp, platform, release, exception }) {
+function withoutPersonalData({ event_id, timestamp, platform, release, exception }) {
   if (!exception?.values) return null;
   const values = exception.values.map(({ type, mechanism, stacktrace }) => ({
     type,

@@ -11,10 +11,12 @@ function CrashNotice({ onRetry }) {
   return (
     <Stack role="alert" flex={1} justifyContent="center" backgroundColor="page">
       <EmptyState icon="lifebuoy" tone="bad" title={t('crash.title')} message={t('crash.message')}>
-        {navigation?.canGoBack() && (
-          <Button label={t('crash.back')} onPress={() => navigation.goBack()} />
-        )}
-        <Button variant="soft" icon="refresh" label={t('common:retry')} onPress={onRetry} />
+        <Stack gap={8} minWidth={220}>
+          {navigation?.canGoBack() && (
+            <Button label={t('crash.back')} onPress={() => navigation.goBack()} />
+          )}
+          <Button variant="soft" icon="refresh" label={t('common:retry')} onPress={onRetry} />
+        </Stack>
       </EmptyState>
     </Stack>
   );

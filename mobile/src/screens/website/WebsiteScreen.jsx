@@ -1,5 +1,6 @@
 import { websiteSchema } from '@rentals/engine/website/schemas.js';
 import { openBrowserAsync } from 'expo-web-browser';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -32,6 +33,10 @@ export function WebsiteScreen() {
   const offline = !useIsOnline();
   const form = useSchemaForm({ schema: websiteSchema, defaultValues: website });
   const isLive = website.status === 'published';
+  const { reset } = form;
+
+  // Fields that the owner has not touched follow another device's edit, or a save would undo it.
+  useEffect(() => reset(website, { keepDirtyValues: true, keepErrors: true }), [reset, website]);
 
   const save = form.submit(async (values) => {
     await saveWebsite(values);
