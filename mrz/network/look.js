@@ -2,11 +2,18 @@ import { GLYPH_PATCH, GUIDE_PATCH, samplePatch, shiftCell } from '../image/patch
 import { ALPHABET } from '../text/alphabet.js';
 import { glyphWeights } from './glyphWeights.js';
 import { guideWeights } from './guideWeights.js';
-import { forward, sigmoid, softmax, unpackLayers } from './network.js';
+import { runLayers, sigmoid, softmax, unpackLayers } from './network.js';
 
 // Real print differs from the drawn print that the network learnt on, so its confidence is eased.
 const TEMPERATURE = 1.15;
 const LEAST_SHARE = 1e-6;
+const [SURE_AT_A_GLANCE, MOST_SECOND_LOOKS] = [0.97, 10];
+const NUDGES = [
+  [-0.05, -0.02],
+  [0.05, 0.02],
+  [0.025, -0.035],
+  [-0.025, 0.035],
+];
 
 /** Weights are unpacked on first use, so that importing the reader costs nothing. */
 function createRunner(stored, patch) {
@@ -17,7 +24,7 @@ function createRunner(stored, patch) {
     const count = 4 * Math.ceil(cells.length / 4);
     const input = new Float64Array(count * size);
     cells.forEach((cell, at) => samplePatch(pyramid, cell, patch, input, at * size));
-    const scores = forward(layers, input, count).pop();
+    const scores = runLayers(layers, input, count);
     const outputs = scores.length / count;
     return cells.map((_, at) => scores.subarray(at * outputs, (at + 1) * outputs));
   };
@@ -48,11 +55,30 @@ export function measureCells(pyramid, cells) {
   });
 }
 
-/** For each cell, the odds of every character. A blank or covered cell gives even odds. */
-export function classifyCells(pyramid, cells) {
+function glanceAt(pyramid, cells) {
   return runGlyph(pyramid, cells).map((scores) => {
     const shares = softmax(scores.subarray(0, ALPHABET.length + 1).map((s) => s / TEMPERATURE));
     const unknown = shares[ALPHABET.length] / ALPHABET.length + LEAST_SHARE;
     return shares.subarray(0, ALPHABET.length).map((share) => share + unknown);
   });
+}
+
+/**
+ * For each cell, the odds of every character. A blank or covered cell gives even odds. The least
+ * certain cells are looked at again from slightly different places, and the looks are averaged.
+ */
+export function classifyCells(pyramid, cells) {
+  const odds = glanceAt(pyramid, cells);
+  const unsure = odds
+    .map((shares, at) => ({ at, best: Math.max(...shares) }))
+    .filter(({ best }) => best < SURE_AT_A_GLANCE)
+    .sort((a, b) => a.best - b.best)
+    .slice(0, MOST_SECOND_LOOKS);
+  const nudged = unsure.flatMap(({ at }) => NUDGES.map((nudge) => shiftCell(cells[at], ...nudge)));
+  const looks = glanceAt(pyramid, nudged);
+  for (const { at } of unsure) {
+    const all = [odds[at], ...looks.splice(0, NUDGES.length)];
+    odds[at] = odds[at].map((_, i) => all.reduce((sum, look) => sum + look[i], 0) / all.length);
+  }
+  return odds;
 }

@@ -3,9 +3,10 @@ import { CHECK_WEIGHTS, checkValue, judgeChecks } from '../text/checks.js';
 import { oddsOf } from './odds.js';
 
 const VALUES = [...ALPHABET].map(checkValue);
-// How close a runner-up must be to count as a near tie, by the check digits that would confirm it.
-// With one digit, a tenth of all wrong changes pass by luck; with two that is far rarer.
-const NEAR_TIE = { 1: 0.2, 2: 0.01 };
+// A runner-up needs this share to count as a near tie. A tenth of all wrong changes pass one check
+// by luck, so the bar is lower only where a second check confirms the change. A printed check digit
+// always has the higher bar.
+const NEAR_TIE = { confirmed: 0.01, unconfirmed: 0.2 };
 const MOST_TRIED = 12;
 
 /** The text with one near tie settled the other way, if that makes every check digit pass. */
@@ -13,13 +14,13 @@ export function repairNearTie(layout, text, cells) {
   const checks = judgeChecks(layout, text);
   const failed = checks.filter((check) => !check.passes);
   if (failed.length === 0) return text;
-  const touches = (check, at) => check.digitAt === at || check.covered.includes(at);
   const changes = [];
   for (const at of [...failed[0].covered, failed[0].digitAt]) {
-    const confirmations = Math.min(2, checks.filter((check) => touches(check, at)).length);
+    const confirmed = checks.filter(({ covered }) => covered.includes(at)).length > 1;
+    const least = confirmed ? NEAR_TIE.confirmed : NEAR_TIE.unconfirmed;
     const best = oddsOf(cells[at], text[at]);
     cells[at].forEach((share, index) => {
-      if (ALPHABET[index] === text[at] || share < NEAR_TIE[confirmations] * best) return;
+      if (ALPHABET[index] === text[at] || share < least) return;
       changes.push({ at, char: ALPHABET[index], closeness: share / best });
     });
   }

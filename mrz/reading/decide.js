@@ -23,13 +23,15 @@ function weighCells(layout, seen) {
 }
 
 function certaintiesOf(layout, text, cells) {
-  const certainties = {};
-  for (const [field, span] of Object.entries(nameSpans(layout, text))) {
-    certainties[field] = positionsIn(span).reduce(
-      (all, at) => all * oddsOf(cells[at], text[at]),
-      1,
-    );
-  }
+  const jointly = (span, shareAt) => positionsIn(span).reduce((all, at) => all * shareAt(at), 1);
+  const asRead = (at) => oddsOf(cells[at], text[at]);
+  const asLetterOrNot = (at) => (text[at] === FILLER ? asRead(at) : 1 - oddsOf(cells[at], FILLER));
+  const { lastName, firstName } = nameSpans(layout, text);
+  const certainties = {
+    lastName: jointly(lastName, asRead),
+    // The given names start where the surname ends, so a doubtful filler there moves them.
+    firstName: jointly(firstName, asRead) * jointly(lastName, asLetterOrNot),
+  };
   for (const check of judgeChecks(layout, text)) {
     if (check.passes && check.field !== 'composite') {
       certainties[check.field] = certaintyOfCheck(check, text, cells);
@@ -58,6 +60,7 @@ export function decide(sighting, today) {
   const result = interpret(layout, text, today, unsure);
   const legibility = total(sighting.odds.map((odds, at) => oddsOf(odds, text[at]))) / text.length;
   const needed = LEAST_LEGIBLE[result.checksValid ? 'valid' : 'invalid'];
-  const isZone = legibility >= needed && text.includes(FILLER) && text[0] !== FILLER;
+  const hasDate = result.checksValid || result.birthDate || result.docExpiry;
+  const isZone = legibility >= needed && hasDate && /^[^<].*</.test(text);
   return isZone ? { result, text, legibility, certainties } : null;
 }

@@ -15,7 +15,7 @@ const PLAINLY_LEGIBLE = 0.93;
 const merit = (reading) => (reading ? reading.legibility + Number(reading.result.checksValid) : 0);
 
 /**
- * Looks for the zone in one frame. Gives the best `reading` with its `sighting` and `cells`, if
+ * Looks for the zone in one frame. Gives the best `reading` with its `sighting` and `block`, if
  * any, and the `blocks` of print that were traced on the way.
  */
 export function examine(frame, today) {
@@ -32,7 +32,7 @@ export function examine(frame, today) {
       const { rows, columns } = framing;
       const sighting = { rows, columns, odds: classifyCells(pyramid, cells) };
       const reading = decide(sighting, today);
-      if (merit(reading) > merit(found.reading)) Object.assign(found, { reading, sighting, cells });
+      if (merit(reading) > merit(found.reading)) Object.assign(found, { reading, sighting, block });
       if (merit(reading) >= PLAINLY_LEGIBLE) return found;
     }
     const blocksGrown = found.blocks.filter((lines) => lines.length > 0).length;

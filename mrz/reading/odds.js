@@ -11,8 +11,11 @@ const EXPECTED = {
   n: weigh((char) => Number(isDigit(char))),
   d: weigh((char) => (char === FILLER ? 0.05 : Number(isDigit(char)))),
   s: weigh((char) => Number('MFX<'.includes(char))),
-  x: weigh((char) => ('OIQ'.includes(char) ? 0.1 : LETTERS.includes(char) ? 0.25 : 1)),
+  x: weigh((char) => ('OIQ'.includes(char) ? 0.15 : LETTERS.includes(char) ? 0.25 : 1)),
 };
+
+const [ZERO, LETTER_O] = [ALPHABET.indexOf('0'), ALPHABET.indexOf('O')];
+const [LENT_SHARE, MISPLACED_DOUBT] = [0.3, 0.01];
 
 export function total(values) {
   let sum = 0;
@@ -38,7 +41,14 @@ export const oddsOf = (odds, char) => odds[ALPHABET.indexOf(char)];
 /** The odds once the kind of position is known. */
 export function restrict(odds, kind) {
   const expected = EXPECTED[kind];
+  let misplaced = 0;
+  for (let i = 0; i < odds.length; i++) if (expected[i] === 0) misplaced += odds[i];
   const out = new Float64Array(odds.length);
-  for (let i = 0; i < out.length; i++) out[i] = odds[i] * expected[i];
+  // Many prints hardly tell zero from O. Any other character out of place leaves the cell in doubt.
+  const [barred, meant] = expected[ZERO] === 0 ? [ZERO, LETTER_O] : [LETTER_O, ZERO];
+  const lent = expected[barred] === 0 && expected[meant] > 0 ? odds[barred] : 0;
+  const doubt = ((misplaced - lent) * MISPLACED_DOUBT) / odds.length;
+  for (let i = 0; i < out.length; i++) out[i] = (odds[i] + doubt) * expected[i];
+  out[meant] += LENT_SHARE * lent;
   return normalise(out);
 }

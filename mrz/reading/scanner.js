@@ -55,11 +55,13 @@ export function createScanner({ today }) {
     add(frame) {
       const found = examine(frame, today);
       if (found.reading) takeIn(found);
-      const enough = ENOUGH_FRAMES[result?.checksValid ? 'doubtful' : 'failing'];
-      if (found.reading && (isClean(result) || sightings.length >= enough)) {
-        return { result, done: true, hint: null };
-      }
+      const done = { result, done: true, hint: null };
+      if (found.reading && isClean(result)) return done;
       const hint = hintFor(found);
+      // A zone that is partly out of view fails its checks however often it is seen.
+      const failing = hint === 'moveBack' ? Infinity : ENOUGH_FRAMES.failing;
+      const enough = result?.checksValid ? ENOUGH_FRAMES.doubtful : failing;
+      if (found.reading && sightings.length >= enough) return done;
       framesOfOtherPrint = hint === 'turnOver' ? framesOfOtherPrint + 1 : 0;
       const tooSoon = hint === 'turnOver' && framesOfOtherPrint < FRAMES_BEFORE_TURN_OVER;
       return { result, done: false, hint: tooSoon ? 'aim' : hint };

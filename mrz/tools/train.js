@@ -48,9 +48,8 @@ for (let batch = 1; batch <= batches; batch++) {
   sheets.push(await makeSheet(random, typefaces, lesson.blankShare));
   if (sheets.length > SHEETS_KEPT) sheets.shift();
   const answers = Array.from({ length: BATCH }, (_, at) => {
-    const sheet = random.pick(sheets);
-    const { cell, answer } = lesson.pose(random, sheet);
-    samplePatch(sheet.pyramid, cell, lesson.patch, input, at * size);
+    const { pyramid, cell, answer } = lesson.pose(random, random.pick(sheets));
+    samplePatch(pyramid, cell, lesson.patch, input, at * size);
     return answer;
   });
   lossSum += learn(input, answers, PEAK_RATE * Math.min(batch / WARM_UP, 1 - batch / batches));

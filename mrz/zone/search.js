@@ -4,7 +4,7 @@ import { findSeeds } from './seeds.js';
 
 // A zone is at least 30 characters long, and a level shows it best at 5 to 12 pixels each.
 const [SHORTEST_SIDE_SEARCHED, LIKELIEST_SIDE, MOST_PIXELS_SEARCHED] = [140, 520, 2.2e6];
-const SEEDS_A_LEVEL = 10;
+const [SEEDS_A_LEVEL, LONG_SEED] = [10, 7];
 
 const longSide = (level) => Math.max(level.width, level.height);
 
@@ -21,18 +21,24 @@ function liesOn(line, seed) {
   return Math.abs(down) < 0.6 && k > line[0].k && k < line[line.length - 1].k;
 }
 
+// In very small print, every other character can fade or merge with its neighbour.
+function traceAtHalfStep(pyramid, seed) {
+  const isLong = seed.strength >= LONG_SEED;
+  return isLong ? traceLine(pyramid, { ...seed, ux: seed.ux / 2, uy: seed.uy / 2 }) : null;
+}
+
 /** Yields each block of long fixed-pitch lines, and `[]` for print that is too short to be one. */
 export function* searchBlocks(pyramid) {
   for (const level of levelsToSearch(pyramid)) {
-    const known = [];
+    const tracedHere = [];
     let tried = 0;
     for (const seed of findSeeds(level)) {
-      if (known.some((line) => liesOn(line, seed))) continue;
+      if (tracedHere.some((line) => liesOn(line, seed))) continue;
       if (tried++ === SEEDS_A_LEVEL) break;
-      const line = traceLine(pyramid, seed);
+      const line = traceLine(pyramid, seed) ?? traceAtHalfStep(pyramid, seed);
       if (!line) continue;
       const block = countPresent(line) >= SHORTEST_LINE ? growBlock(pyramid, line) : [];
-      known.push(...block);
+      tracedHere.push(...block);
       yield block;
     }
   }

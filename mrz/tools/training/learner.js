@@ -1,5 +1,5 @@
 import { multiply } from '../../network/multiply.js';
-import { forward, MAX_STEPS, ZERO_CODE } from '../../network/network.js';
+import { MAX_STEPS, ZERO_CODE } from '../../network/network.js';
 
 const [MOMENTUM, SMOOTHING, DECAY] = [0.9, 0.995, 0.03];
 
@@ -10,6 +10,24 @@ export function createLayers(random, sizes) {
       random.bell(Math.sqrt(1 / inputs)),
     );
     return { inputs, outputs, weights, biases: new Float64Array(outputs) };
+  });
+}
+
+/** Runs fully connected layers, with ReLU between them, and returns every layer's output. */
+function forward(layers, input, count) {
+  let values = input;
+  return layers.map(({ weights, biases, inputs, outputs }, index) => {
+    const out = new Float64Array(count * outputs);
+    multiply(values, weights, out, count, outputs, inputs);
+    const floor = index < layers.length - 1 ? 0 : -Infinity;
+    for (let at = 0; at < out.length;) {
+      for (let unit = 0; unit < outputs; unit++, at++) {
+        const sum = out[at] + biases[unit];
+        out[at] = sum > floor ? sum : floor;
+      }
+    }
+    values = out;
+    return out;
   });
 }
 
