@@ -1,3 +1,4 @@
+import { awaitsCreditNote } from './invoices/standing.js';
 import { holdsNights } from './status.js';
 
 const hasLeft = ({ status, checkOut }, today) =>
@@ -8,7 +9,7 @@ const REASONS = {
   conflict: (stay, today) => stay.conflict && stay.checkOut > today,
   request: ({ status, source }) =>
     status === 'pending' && (source === 'website' || source === 'engine'),
-  creditNote: (stay) => stay.status === 'cancelled' && Boolean(stay.invoiceId),
+  creditNote: awaitsCreditNote,
   priceMissing: (stay) => holdsNights(stay) && stay.priceMissing,
   notInvoiced: (stay, today) => holdsNights(stay) && hasLeft(stay, today) && !stay.invoiceId,
   notCheckedOut: (stay, today) => stay.status === 'checkedIn' && stay.checkOut < today,

@@ -1,0 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+
+/** `onOpen` is for a press on a bar, and `onBook` for one on a free night. */
+export function useCalendarPresses() {
+  const navigation = useNavigation();
+  return useMemo(
+    () => ({
+      onOpen: ({ id, leadGuest }) =>
+        navigation.navigate(leadGuest ? 'ReservationDetail' : 'Block', { id }),
+      onBook: (unitId, checkIn) => navigation.navigate('ReservationForm', { unitId, checkIn }),
+    }),
+    [navigation],
+  );
+}

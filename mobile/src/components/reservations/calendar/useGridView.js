@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { sizes } from '../../../theme/index.js';
+import { useDayScroll } from './dayScroll';
+import { DAY_WIDTH, NAMES_WIDTH, REACH, ROW_HEIGHT } from './grid.js';
+
+const SPARE_DAYS = 4;
+const SPARE_ROWS = 2;
+const HEIGHT_OF_CONTROLS = 220;
+
+/** Yesterday is in view, because its stays are today's departures. */
+const OPENING_DAY = REACH - 1;
+
+/** Follows both scroll views, and says which days and rows are worth drawing. */
+export function useGridView() {
+  const { width, height } = useWindowDimensions();
+  const [leftDay, setLeftDay] = useState(OPENING_DAY);
+  const [topRow, setTopRow] = useState(0);
+  const { scroller, follower } = useDayScroll(OPENING_DAY * DAY_WIDTH);
+
+  const daysInView = Math.ceil((Math.min(width, sizes.column) - NAMES_WIDTH) / DAY_WIDTH);
+  return {
+    leftDay,
+    firstDay: leftDay - SPARE_DAYS,
+    dayCount: daysInView + 2 * SPARE_DAYS,
+    firstRow: Math.max(0, topRow - SPARE_ROWS),
+    endRow: topRow + Math.ceil((height - HEIGHT_OF_CONTROLS) / ROW_HEIGHT) + 1,
+    follower,
+    showDay: (day) => scroller.ref.current.scrollTo({ x: day * DAY_WIDTH, animated: false }),
+    days: {
+      ...scroller,
+      scrollEventThrottle: 16,
+      onScroll: ({ nativeEvent }) =>
+        setLeftDay(Math.round(nativeEvent.contentOffset.x / DAY_WIDTH)),
+    },
+    rows: {
+      scrollEventThrottle: 16,
+      onScroll: ({ nativeEvent }) =>
+        setTopRow(Math.max(0, Math.floor(nativeEvent.contentOffset.y / ROW_HEIGHT))),
+    },
+  };
+}

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Notice } from '../../index.js';
+
+/** What must be known about a stay before anything else, each with the way onward. */
+export function StayNotices({ stay }) {
+  const { t } = useTranslation('reservations');
+  const navigation = useNavigation();
+  return (
+    <>
+      {stay.conflict && (
+        <Notice tone="bad" title={t('conflict.title')} message={t('conflict.message')}>
+          <Button
+            compact
+            variant="outline"
+            label={t('conflict.resolve')}
+            onPress={() => navigation.navigate('Conflict', { id: stay.id })}
+          />
+        </Notice>
+      )}
+      {stay.rebookedAs && (
+        <Notice message={t('detail.rebooked')}>
+          <Button
+            compact
+            variant="outline"
+            label={t('detail.openRebooked')}
+            onPress={() => navigation.push('ReservationDetail', { id: stay.rebookedAs })}
+          />
+        </Notice>
+      )}
+      {stay.notes ? <Notice tone="warm" icon="note-text-outline" message={stay.notes} /> : null}
+    </>
+  );
+}
