@@ -33,7 +33,7 @@ test('onboarding keeps its last step open until the unit is saved', async () => 
   await press('Finish');
   expect(await screen.findByText(/went wrong on the server/)).toBeOnTheScreen();
 
-  host.api.on('POST /units', ({ body }) => host.run(saveRecord, 'units', body));
+  host.api.on('POST /units', ({ books, body }) => books.run(saveRecord, 'units', body));
   await press('Finish');
   expect(await screen.findByRole('tab', { name: 'Properties' })).toBeOnTheScreen();
   expect(await host.find('properties')).toMatchObject([{ timezone: 'Europe/Zagreb' }]);
