@@ -3,6 +3,7 @@ import { balanceOf, countNights, toCents } from '@rentals/engine';
 import { useTranslation } from 'react-i18next';
 
 import { Button, useFormat } from '../index.js';
+import { IssueInvoiceButton } from '../invoices/IssueInvoiceButton';
 import { StayRow } from '../reservations/StayRow';
 import { useOpenStay } from '../reservations/useOpenStay.js';
 
@@ -27,6 +28,22 @@ function shortcutFor(stay, part) {
   return stay.status === 'pending' ? null : 'invoice';
 }
 
+function InvoiceShortcut({ stay }) {
+  const { t } = useTranslation('today');
+  const navigation = useNavigation();
+  const look = { compact: true, variant: 'soft' };
+  if (!stay.invoiceId)
+    return <IssueInvoiceButton {...look} reservation={stay} label={t('invoice')} />;
+  return (
+    <Button
+      {...look}
+      icon="file-check-outline"
+      label={t('openInvoice')}
+      onPress={() => navigation.navigate('InvoiceDetail', { id: stay.invoiceId })}
+    />
+  );
+}
+
 export function AgendaRow({ stay, part }) {
   const { t } = useTranslation('today');
   const format = useFormat();
@@ -42,7 +59,9 @@ export function AgendaRow({ stay, part }) {
           label={t('reservations:action.scan')}
           onPress={() => navigation.navigate('Scan', { reservationId: stay.id })}
         />
-      ) : null}
+      ) : (
+        shortcut && <InvoiceShortcut stay={stay} />
+      )}
     </StayRow>
   );
 }

@@ -3,6 +3,8 @@ import { allowedMoves, holdsNights, propertyOf, stayTitle } from '@rentals/engin
 import { useTranslation } from 'react-i18next';
 
 import { Button, IconButton, Pill, Row, Screen, Text } from '../../components/index.js';
+import { IssueInvoiceButton } from '../../components/invoices/IssueInvoiceButton';
+import { StayInvoices } from '../../components/invoices/StayInvoices';
 import { StayGuests } from '../../components/reservations/detail/StayGuests';
 import { StayHistory } from '../../components/reservations/detail/StayHistory';
 import { StayNotices } from '../../components/reservations/detail/StayNotices';
@@ -89,6 +91,8 @@ function Detail({ stay }) {
       <StayGuests stay={stay} today={today} offersScan={Boolean(onward) && !isArriving} />
       <StayPrice stay={stay} />
       <StayPayments stay={stay} />
+      <StayInvoices reservation={stay} />
+      <IssueInvoiceButton reservation={stay} variant={onward ? 'outline' : 'main'} />
       <StayHistory id={stay.id} version={[stay, ...guests].map((each) => each.revision).join()} />
       {endings.map((status) => (
         <Button
