@@ -25,7 +25,8 @@ export function TabBar({ state, navigation, insets }) {
       left={0}
       right={0}
       bottom={0}
-      padding={10}
+      paddingTop={10}
+      paddingHorizontal={8}
       paddingBottom={insets.bottom + 10}
       justifyContent="center"
       pointerEvents="box-none">
@@ -44,7 +45,7 @@ export function TabBar({ state, navigation, insets }) {
         maxWidth={480}
         height={sizes.tabBar}
         alignItems="stretch"
-        paddingHorizontal={6}
+        paddingHorizontal={4}
         borderRadius={corners.card + 2}
         backgroundColor="hero"
         boxShadow={lifts.floating}>
@@ -59,7 +60,7 @@ export function TabBar({ state, navigation, insets }) {
               onPress={() => open(route)}
               style={{ flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 3 }}>
               <Row
-                width={48}
+                width={sizes.touch}
                 height={30}
                 justifyContent="center"
                 borderRadius={corners.round}

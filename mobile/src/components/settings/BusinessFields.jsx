@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { countryOptions, currencyOptions, defaultsIn, zoneOptions } from '../../i18n/places.js';
-import { Card, FieldRow, SegmentedField, SelectField, TextField } from '../index.js';
+import { Card, FieldRow, SegmentedField, SelectField, Text, TextField } from '../index.js';
 
 // These countries make some hosts send each invoice to the tax office, which the app does not do.
 const REPORTING_COUNTRIES = ['ES', 'HR', 'IT', 'PT'];
@@ -100,17 +100,17 @@ export function BusinessFields({ form, followCountry, children }) {
         {children}
       </Card>
       {asksAboutReporting(countryCode) && (
-        <Card>
+        <Card gap={8}>
           <SegmentedField
             form={form}
             name="mustReportInvoices"
             label={t('business.reporting')}
-            hint={t('business.reportingHint')}
             options={[
               { value: false, label: t('business.no') },
               { value: true, label: t('business.yes') },
             ]}
           />
+          <Text variant="caption">{t('business.reportingHint')}</Text>
         </Card>
       )}
     </>
