@@ -17,11 +17,18 @@ import {
   wholeNumber,
 } from '../schemas/fields.js';
 import { parse } from '../schemas/parse.js';
-import { staySchema } from '../schemas/stays.js';
+import { MAX_NOTES, staySchema } from '../schemas/stays.js';
+import { STATUSES } from '../status.js';
 import { QUEUED_TYPES } from './parts.js';
 
 const count = wholeNumber(0, 9999);
-const values = z.record(z.string(), z.unknown());
+const plain = z.union([z.string().max(MAX_NOTES), z.number(), z.boolean(), z.null()]);
+const line = z.object({ extraId: plain, quantity: plain });
+
+/** The operation that takes these checks them in full. Those that lose go only into the history. */
+const values = z
+  .object({ status: z.enum(STATUSES).optional() })
+  .catchall(z.union([plain, z.array(z.union([plain, line]))]));
 
 const promotionTerms = (type, value) =>
   z.object({
@@ -79,7 +86,7 @@ export const changeSchema = z.object({
   closedId: optional(id),
   updatedAt: instant,
   fields: optional(values, {}),
-  base: optional(values),
+  base: optional(values, {}),
   promised: optional(promisedSchema),
   live: flag(false),
 });

@@ -8,19 +8,27 @@ import { changeSchema } from './changeSchema.js';
 
 export const MAX_CHANGES = 500;
 
-/** The changes in a request's body, which is the list itself or `{changes}`. */
+const bodySchema = z.object({ changes: z.array(z.looseObject({})) });
+
+function parsed(given) {
+  try {
+    return parse(changeSchema, given);
+  } catch (refusal) {
+    return { id: given.id, refusal };
+  }
+}
+
+/** The changes in a body, which is their list or `{changes}`. A malformed one holds its `refusal`. */
 export function changesIn(body) {
-  const { changes } = parse(
-    z.object({ changes: z.array(z.looseObject({})) }),
-    Array.isArray(body) ? { changes: body } : body,
-  );
+  const { changes } = parse(bodySchema, Array.isArray(body) ? { changes: body } : body);
   if (changes.length > MAX_CHANGES) {
     throw new Refusal('tooManyChanges', { params: { max: MAX_CHANGES } });
   }
-  return changes;
+  return changes.map(parsed);
 }
 
-export const receiptId = (ownerId, change) => derivedId(ownerId, 'receipt', String(change.id));
+/** Ids are unique across owners, so a receipt's is its change's only by way of the owner's. */
+export const receiptId = (ledger, change) => derivedId(ledger.catalog.owner.id, change.id);
 
 async function outcomeOf(work) {
   try {
@@ -31,9 +39,9 @@ async function outcomeOf(work) {
   }
 }
 
-async function replayOne(ledger, given) {
-  const change = parse(changeSchema, given);
-  const id = receiptId(ledger.catalog.owner.id, given);
+async function replayOne(ledger, change) {
+  if (change.refusal) throw change.refusal;
+  const id = receiptId(ledger, change);
   const receipt = await ledger.get('receipts', id);
   if (receipt) return receipt.result;
   const result = await outcomeOf(() => ledger.attempt(() => applyChange(ledger, change)));

@@ -53,12 +53,19 @@ const BLANK_DOCUMENT = {
 };
 
 /** Keeps the lead guest's own record equal to the copy on the reservation. */
-async function mirrorLeadGuest(ledger, before, { id: reservationId, leadGuest, leadGuestId }) {
+async function mirrorLeadGuest(ledger, before, stay) {
+  const { id: reservationId, leadGuest, leadGuestId } = stay;
   if (before && isSame(before.leadGuest, leadGuest)) return;
   const saved = before && (await ledger.get('guests', leadGuestId));
-  if (saved && changedFields(saved, leadGuest, Object.keys(leadGuest)).length === 0) return;
-  const blank = { id: leadGuestId, reservationId, isLead: true, ...BLANK_DOCUMENT };
-  ledger.put('guests', { ...(saved ?? blank), ...leadGuest });
+  if (!saved) {
+    const blank = { id: leadGuestId, reservationId, isLead: true, ...BLANK_DOCUMENT };
+    ledger.put('guests', { ...blank, ...leadGuest });
+    return;
+  }
+  const edited = changedFields(saved, leadGuest, Object.keys(leadGuest));
+  if (edited.length === 0) return;
+  const times = Object.fromEntries(edited.map((field) => [field, stay.editedAt.leadGuest]));
+  ledger.put('guests', { ...saved, ...leadGuest, editedAt: { ...saved.editedAt, ...times } });
 }
 
 /**

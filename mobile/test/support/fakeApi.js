@@ -52,7 +52,7 @@ export function createFakeApi({ pageSize = 1000 } = {}) {
     if (account.failures < MAX_FAILURES) account.failures = isRight ? 0 : account.failures + 1;
     if (switches.locked || account.failures >= MAX_FAILURES) {
       const lockedUntil = new Date(Date.now() + LOCK_MS).toISOString();
-      throw Object.assign(new Refusal('signInLocked', { params: { lockedUntil } }), {
+      throw Object.assign(new Refusal('locked', { params: { lockedUntil } }), {
         status: 423,
         details: { lockedUntil },
       });
