@@ -20,7 +20,7 @@ export function useUndoing(invoice) {
       const agreed = await confirm({
         title: t('credit.title', { number: invoice.number }),
         message: t('credit.message', { total: invoice.total }),
-        confirmLabel: t('credit.issue'),
+        confirmLabel: t('credit.yes'),
         destructive: true,
       });
       if (agreed)
