@@ -57,7 +57,7 @@ export function GuestFields(props) {
       <SegmentedField {...field('docType')} options={types} />
       <FieldRow>
         <TextField {...field('docNumber')} variant="code" autoComplete="off" />
-        <TextField {...field('nationality')} variant="code" placeholder="DEU, HRV, GBR…" />
+        <TextField {...field('nationality')} variant="code" placeholder="DEU, HRV…" />
       </FieldRow>
       <FieldRow>
         <DateField {...field('birthDate')} max={today} clearable />

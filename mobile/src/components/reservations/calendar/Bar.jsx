@@ -39,7 +39,7 @@ export const outlineOf = ({ ground, edge, dashed }, colors) => ({
 function spanOf({ checkIn, checkOut }, { origin, firstDay, dayCount, leftDay }) {
   const start = Math.max(daysBetween(origin, checkIn) + 0.5, firstDay - 1);
   const end = Math.min(daysBetween(origin, checkOut) + 0.5, firstDay + dayCount + 1);
-  const hidden = Math.max(0, Math.min(leftDay, end - 1) - start);
+  const hidden = Math.max(0, Math.min(leftDay, end - 0.5) - start);
   return {
     left: start * DAY_WIDTH + 1,
     width: (end - start) * DAY_WIDTH - 2,
@@ -66,7 +66,8 @@ export function Bar({ bar: { record, lane, lanes }, unit, range, onOpen }) {
   const height = (ROW_HEIGHT - 2 * margin) / lanes;
   const dates = format.range(record.checkIn, record.checkOut);
   const span = spanOf(record, range);
-  const isRoomy = span.width - span.paddingLeft > DAY_WIDTH;
+  const room = span.width - span.paddingLeft;
+  const isRoomy = room > DAY_WIDTH;
 
   return (
     <Tappable
@@ -75,7 +76,7 @@ export function Bar({ bar: { record, lane, lanes }, unit, range, onOpen }) {
       onPress={() => onOpen(record)}
       style={[styles.bar, outlineOf(look, colors), span, { top: margin + lane * height, height }]}>
       {look.icon && <Icon name={look.icon} size={15} color={look.ink} />}
-      {(isRoomy || !look.icon) && (
+      {(isRoomy || (!look.icon && room > DAY_WIDTH / 2)) && (
         <View style={styles.words}>
           <Text {...gridText} variant={isRoomy ? 'label' : 'tiny'} color={look.ink}>
             {title}

@@ -12,6 +12,13 @@ const HEIGHT_OF_CONTROLS = 220;
 /** Yesterday is in view, because its stays are today's departures. */
 const OPENING_DAY = REACH - 1;
 
+/** A browser reports the end of a scroll late, and as zero if another screen covers it by then. */
+const whileShown =
+  (follow) =>
+  ({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
+    if (layoutMeasurement.width > 0) follow(contentOffset);
+  };
+
 /** Follows both scroll views, and says which days and rows are worth drawing. */
 export function useGridView() {
   const { width, height } = useWindowDimensions();
@@ -31,13 +38,11 @@ export function useGridView() {
     days: {
       ...scroller,
       scrollEventThrottle: 16,
-      onScroll: ({ nativeEvent }) =>
-        setLeftDay(Math.round(nativeEvent.contentOffset.x / DAY_WIDTH)),
+      onScroll: whileShown(({ x }) => setLeftDay(Math.round(x / DAY_WIDTH))),
     },
     rows: {
       scrollEventThrottle: 16,
-      onScroll: ({ nativeEvent }) =>
-        setTopRow(Math.max(0, Math.floor(nativeEvent.contentOffset.y / ROW_HEIGHT))),
+      onScroll: whileShown(({ y }) => setTopRow(Math.max(0, Math.floor(y / ROW_HEIGHT)))),
     },
   };
 }

@@ -34,7 +34,7 @@ function describeOffer(offer, t, format) {
 
 /** The chosen unit and the first free ones, in their usual order so that none jumps under a thumb. */
 function fewOf(options, chosenId) {
-  const rank = ({ value, free }) => (value === chosenId ? 0 : free ? 1 : 2);
+  const rank = ({ value, free, taken }) => (value === chosenId ? 0 : free ? 1 : taken ? 3 : 2);
   const few = [...options].sort((a, b) => rank(a) - rank(b)).slice(0, IN_VIEW);
   return options.filter((option) => few.includes(option));
 }
@@ -58,6 +58,7 @@ export function UnitOffers({ form, quote }) {
         label: place ? `${name} · ${place}` : name,
         hint: offer.priced && describeOffer(offer, t, format),
         free: Boolean(offer.priced) && isBookable(offer),
+        taken: Boolean(offer.overlap),
       };
     });
   }, [offers, units, properties, t, format]);

@@ -1,4 +1,4 @@
-import { memo, useCallback, useDeferredValue, useEffect, useRef, useState } from 'react';
+import { memo, useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
@@ -91,7 +91,7 @@ export function StayList() {
         <SearchBox label={t('list.search')} value={query} onChange={setQuery} />
         <StayFilters filters={filters} onChange={setFilters} />
       </Stack>
-      <FoundStays query={useDeferredValue(query)} filters={filters} onClear={clear} />
+      <FoundStays query={query} filters={filters} onClear={clear} />
     </>
   );
 }

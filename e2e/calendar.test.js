@@ -1,0 +1,92 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { appForTests } from './support/index.js';
+import { button, field, seeText } from './support/stays.js';
+
+const app = appForTests({ clock: '2027-01-06T10:00:00Z' });
+
+const openCalendar = (t, host) => app.open(t, { host, path: '/reservations?view=calendar' });
+const named = (lastName) => ({ leadGuest: { firstName: '', lastName } });
+const bar = (page, name) => page.getByTestId('calendar-bar').filter({ hasText: name });
+
+test('bars meet under changeover day, and only what is in view is drawn', async (t) => {
+  const host = await app.newHost();
+  for (let number = 1; number <= 40; number += 1) await host.addUnit({ name: `Room ${number}` });
+  await host.book('2027-01-05', '2027-01-07', named('Leaving'));
+  await host.book('2027-01-07', '2027-01-10', named('Coming'));
+  const page = await openCalendar(t, host);
+
+  const leaving = await bar(page, 'Leaving').boundingBox();
+  const coming = await bar(page, 'Coming').boundingBox();
+  const day = await page.getByTestId('day-2027-01-07').boundingBox();
+  const noon = day.x + day.width / 2;
+  assert.deepEqual([leaving.x + leaving.width, coming.x], [noon - 1, noon + 1]);
+
+  await button(page, 'Next month').click();
+  await page.getByTestId('calendar-rows').evaluate((rows) => (rows.scrollTop = 1800));
+  const cell = await button(page, 'New reservation: Room 35, 2 Feb 2027').boundingBox();
+  const heading = await page.getByTestId('day-2027-02-02').boundingBox();
+  const name = await page.getByText('Room 35', { exact: true }).boundingBox();
+  assert.equal(cell.x, heading.x);
+  assert.ok(heading.y > 0 && name.x > 0 && name.y > cell.y && name.y < cell.y + cell.height);
+  assert.ok((await page.getByTestId('calendar-row').count()) < 18);
+  assert.ok((await page.getByTestId('calendar-cell').count()) < 300);
+});
+
+test('an empty cell opens the prefilled form, which can close the nights', async (t) => {
+  const host = await app.newHost();
+  const fig = await host.addUnit({ name: 'Fig' });
+  const page = await openCalendar(t, host);
+  await button(page, 'New reservation: Fig, 8 Jan 2027').click();
+  assert.equal(await field(page, 'Check-in').inputValue(), '2027-01-08');
+  await page.getByRole('radio', { name: 'Close nights' }).click();
+  await field(page, 'Open again on').fill('2027-01-10');
+  await field(page, 'Reason').fill('Painting');
+  await button(page, 'Save').click();
+
+  await bar(page, 'Painting').click({ trial: true });
+  const { x } = await bar(page, 'Painting').boundingBox();
+  assert.equal(x, (await page.getByTestId('day-2027-01-08').boundingBox()).x + 25);
+  const [{ unitId, checkIn, checkOut }] = await host.list('/blocks');
+  assert.deepEqual([unitId, checkIn, checkOut], [fig.id, '2027-01-08', '2027-01-10']);
+
+  await bar(page, 'Painting').click();
+  await field(page, 'Reason').fill('Plumber');
+  await button(page, 'Save').click();
+  await bar(page, 'Plumber').click();
+  await button(page, 'Open these nights').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Open these nights' }).click();
+  await button(page, 'New reservation: Fig, 8 Jan 2027').waitFor();
+  assert.deepEqual(await host.list('/blocks'), []);
+});
+
+test('the list is searched without accents, and filtered', async (t) => {
+  const host = await app.newHost();
+  await host.book('2027-01-10', '2027-01-13');
+  await host.book('2027-02-10', '2027-02-13', { ...named('Müller'), status: 'pending' });
+  const page = await app.open(t, { host, path: '/reservations' });
+  const rows = page.getByTestId('stay-row');
+
+  async function seeOnly(name) {
+    await rows.filter({ hasNotText: name }).waitFor({ state: 'detached' });
+    await rows.filter({ hasText: name }).waitFor();
+  }
+
+  await rows.nth(1).waitFor();
+  await page.getByRole('searchbox').fill('durdevic');
+  await seeOnly('Đurđević');
+  await page.getByRole('searchbox').fill('mueller');
+  await seeOnly('Müller');
+
+  await button(page, 'Status').click();
+  await page.getByRole('checkbox', { name: 'Confirmed' }).click();
+  await button(page, 'Done').click();
+  await seeText(page, 'No reservation matches');
+  await button(page, 'Show all').click();
+
+  await button(page, 'Dates').click();
+  await field(page, 'From').fill('2027-02-01');
+  await button(page, 'Done').click();
+  await seeOnly('Müller');
+});
