@@ -20,10 +20,12 @@ export async function backUp(db, file) {
   await refuseUselessBackup(db);
   const collections = await db.listCollections({ name: { $ne: SERVER_STATE } }).toArray();
   const session = db.client.startSession({ snapshot: true });
+  // The connection's own read concern would otherwise win over the session's snapshot.
+  const options = { session, readConcern: { level: 'snapshot' } };
   let count = 0;
   async function* entries() {
     for (const { name } of collections) {
-      for await (const document of db.collection(name).find({}, { session })) {
+      for await (const document of db.collection(name).find({}, options)) {
         count += 1;
         yield { collection: name, document };
       }
