@@ -1,7 +1,8 @@
 import { startRequestJob } from './services/bookingRequests.js';
+import { startChannelSchedule } from './services/channels/schedule.js';
 
 /** Each job starts its own schedule and gives back the function that stops it. */
-const JOBS = [startRequestJob];
+const JOBS = [startChannelSchedule, startRequestJob];
 
 export function startJobs() {
   const stops = JOBS.map((start) => start());

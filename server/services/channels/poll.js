@@ -1,0 +1,115 @@
+import { setTimeout as pause } from 'node:timers/promises';
+
+import { Refusal, timeZoneOf, todayAt } from '#engine';
+import { applyCalendar, applyMessages } from '#engine/channels/applyPoll.js';
+import { afterPoll } from '#engine/channels/health.js';
+import { logger } from '../../logger.js';
+import { ChannelLink } from '../../models/ChannelLink.js';
+import { alpineBitsClient } from './alpinebits/client.js';
+import { sendAvailability } from './availability.js';
+import { exportUrlOf } from './calendarExport.js';
+import { mailConflicts } from './conflictMail.js';
+import { callChannel, requireOk } from './http.js';
+import { readCalendar } from './ical/readCalendar.js';
+import { holding, takeLease, updateLeased, writeLeased } from './leases.js';
+import { channelOf, secretsOf } from './links.js';
+
+const WAIT_MS = 50;
+const WAITS = 400;
+
+/**
+ * Applies a poll and its outcome in one transaction. `apply(ledger, channel)` gives `faults`, `notices`,
+ * `conflicts` and `fields` for the channel, all optional.
+ */
+const commit = (link, apply) =>
+  writeLeased(link, async (ledger, channel) => {
+    const outcome = await apply(ledger, channel);
+    const { conflicts = [], fields } = outcome;
+    if (conflicts.length > 0)
+      await updateLeased(link, { $addToSet: { unmailed: { $each: conflicts } } });
+    const polled = { ...channel, ...fields, exportUrl: exportUrlOf(link) };
+    return { ...outcome, channel: ledger.put('channels', afterPoll(polled, outcome, ledger.now)) };
+  });
+
+/** Puts a fault on the channel. `before` is the channel as the last whole poll left it. */
+function commitFault(link, error, before) {
+  if (error.code === 'channelBusy') throw error;
+  const isExpected = error instanceof Refusal;
+  if (!isExpected) logger.error({ err: error, channelId: link._id }, 'A poll failed');
+  const faults = isExpected ? error.problems : [{ code: 'serverFault' }];
+  return commit(link, () => ({ faults, fields: before && { failingSince: before.failingSince } }));
+}
+
+async function pollCalendar(link, { channel, ledger: { catalog, now } }) {
+  // A channel that only exports has nothing to read.
+  if (!link.url) return commit(link, () => ({}));
+  const { status, body } = await callChannel(secretsOf(link).url);
+  requireOk(status);
+  const calendar = readCalendar(body, {
+    timeZone: timeZoneOf(catalog, channel.unitId),
+    today: todayAt(catalog, channel.unitId, now),
+  });
+  return commit(link, async (ledger, saved) => {
+    const name = saved.name === saved.host ? (calendar.site ?? saved.name) : saved.name;
+    const { found, ...outcome } = await applyCalendar(ledger, { ...saved, name }, calendar);
+    return { ...outcome, fields: { name, found } };
+  });
+}
+
+async function pollMessages(link, { channel }) {
+  const client = alpineBitsClient(channel, secretsOf(link));
+  const form = await client.shakeHands();
+  const messages = await client.read();
+  const outcome = await commit(link, async (ledger, saved) => {
+    const { notices, ...applied } = await applyMessages(ledger, saved, messages);
+    const oneWay = form ? [] : [{ level: 'warning', code: 'availabilityRefused' }];
+    await updateLeased(link, { availabilityForm: form });
+    return {
+      ...applied,
+      notices: [...notices, ...oneWay],
+      fields: { takesAvailability: Boolean(form) },
+    };
+  });
+  try {
+    if (outcome.settled.length > 0) await client.acknowledge(outcome.settled);
+  } finally {
+    // A refused receipt must not leave sold nights on sale.
+    if (form) await sendAvailability(link, form);
+  }
+  return outcome;
+}
+
+const POLLS = { ical: pollCalendar, alpinebits: pollMessages };
+
+/** Polls a channel whose lease was just taken, and gives the channel as that leaves it. */
+export const pollLeased = (leased) =>
+  holding(leased, async (link) => {
+    const polledAt = new Date();
+    const before = await channelOf(link);
+    const { channel } = await POLLS[before.channel.protocol](link, before).catch((error) =>
+      commitFault(link, error, before.channel),
+    );
+    const { unmailed } =
+      (await ChannelLink.findOneAndUpdate({ _id: link._id }, { polledAt }).lean()) ?? {};
+    // After a crash or a mail server's refusal, the next poll sends what is owed.
+    if (unmailed?.length && (await mailConflicts((await channelOf(link)).ledger, unmailed))) {
+      await ChannelLink.updateOne({ _id: link._id }, { $pullAll: { unmailed } });
+    }
+    return channel;
+  });
+
+/** Sends availability for a channel whose lease was just taken. */
+export const pushLeased = (leased) =>
+  holding(leased, (link) => sendAvailability(link).catch((error) => commitFault(link, error)));
+
+/** Polls now. A poll that is under way may have read too early, so this one follows it. */
+export async function syncChannel(ownerId, id) {
+  const filter = { _id: id, ownerId };
+  for (let waits = 0; waits < WAITS; waits += 1) {
+    const link = await takeLease(filter);
+    if (link) return pollLeased(link);
+    if (!(await ChannelLink.exists(filter))) throw new Refusal('notFound');
+    await pause(WAIT_MS);
+  }
+  throw new Refusal('channelBusy');
+}
