@@ -6,6 +6,7 @@ import { storeReservation } from '../operations/storeReservation.js';
 import { sharesNights } from '../overlap.js';
 import { holdsNights } from '../status.js';
 import { bookingFields, changedBookingFields } from './bookingFields.js';
+import { withCommission } from './commission.js';
 import { datesOf, sameDates } from './ranges.js';
 
 const SOURCES = { channelManager: 'channel', bookingEngine: 'engine' };
@@ -28,7 +29,7 @@ export async function currentReservation(ledger, id) {
 const storing = (channel) => ({ by: { kind: 'channel', name: channel.name }, overlap: 'flag' });
 
 function store({ ledger, channel, written }, saved, fields) {
-  const record = channelStay(ledger.catalog, saved, fields, ledger.now);
+  const record = withCommission(channelStay(ledger.catalog, saved, fields, ledger.now));
   if (!saved?.conflict) written.add(record.id);
   return storeReservation(ledger, saved, record, storing(channel));
 }
@@ -108,7 +109,7 @@ async function succeed(poll, closed, { stay, follows }) {
   const { leadGuestId, createdAt, editedAt, cancelledByChannel, ...inherited } = closed;
   const fresh = { id: stay.id, status: 'confirmed', invoiceId: null, conflict: false };
   const fields = { ...changedBookingFields(closed, ...told), ...originOf(channel, stay), ...fresh };
-  const record = channelStay(ledger.catalog, inherited, fields, ledger.now);
+  const record = withCommission(channelStay(ledger.catalog, inherited, fields, ledger.now));
   poll.written.add(record.id);
   const stored = await storeReservation(ledger, null, record, storing(channel));
   return handOver(ledger, closed, stored, storing(channel));

@@ -7,6 +7,7 @@ import { touristTaxRuleFor } from '../pricing/quote.js';
 import { Refusal } from '../refusal.js';
 import { parseOver } from '../schemas/parse.js';
 import { holdsNights } from '../status.js';
+import { withCommission } from './commission.js';
 import { alpineBitsChannelSchema, calendarChannelSchema, protocolSchema } from './schemas.js';
 
 const NEVER_POLLED = {
@@ -55,7 +56,11 @@ export async function passOnTerms(ledger, before, channel) {
         ? saved.price.touristTaxRule
         : touristTaxRuleFor(ledger.catalog, { ...saved, ...fields });
     const retaxed = { ...saved, price: { ...saved.price, touristTaxRule } };
-    await storeReservation(ledger, saved, channelStay(ledger.catalog, retaxed, fields, ledger.now));
+    await storeReservation(
+      ledger,
+      saved,
+      withCommission(channelStay(ledger.catalog, retaxed, fields, ledger.now)),
+    );
   }
 }
 
