@@ -9,16 +9,16 @@ import { StayInvoices } from '../src/components/invoices/StayInvoices';
 import { FinanceScreen } from '../src/screens/finance/FinanceScreen';
 import { InvoicePreviewScreen } from '../src/screens/invoices/InvoicePreviewScreen';
 import { InvoiceSettingsScreen } from '../src/screens/invoices/InvoiceSettingsScreen';
-import { useRecord } from '../src/store/index.js';
+import { actions, useRecord } from '../src/store/index.js';
 import { openApp } from './support/openApp.js';
 import { press, renderScreen, type } from './support/render.jsx';
 
-const mockFiles = {};
+let mockFiles = {};
 jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => {}) }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
   Paths: {},
-  Directory: jest.fn(() => ({ create() {} })),
+  Directory: jest.fn(() => ({ exists: true, create() {}, delete: () => (mockFiles = {}) })),
   File: jest.fn((folder, name) => ({
     uri: `file:///${name}`,
     create() {},
@@ -60,6 +60,10 @@ test('one tap issues the invoice and offers its PDF to share and print', async (
   );
   expect(printAsync).toHaveBeenCalledWith({ uri });
   expect(mockFiles['Invoice-AP-2027-00001.pdf']).toEqual([37, 80, 68, 70]);
+
+  await screen.unmountAsync();
+  await act(actions.signOut);
+  expect(mockFiles).toEqual({});
 });
 
 test('offline the button is disabled and says why', async () => {

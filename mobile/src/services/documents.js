@@ -7,10 +7,17 @@ const IOS_TYPES = {
   'text/csv': 'public.comma-separated-values-text',
 };
 
+const cacheFolder = () => new Directory(Paths.cache, 'documents');
+
+export function forgetDocuments() {
+  const folder = cacheFolder();
+  if (folder.exists) folder.delete();
+}
+
 /** Documents name guests, so the cache holds only the one that another app may still be reading. */
 function cached({ name, bytes }) {
-  const folder = new Directory(Paths.cache, 'documents');
-  if (folder.exists) folder.delete();
+  forgetDocuments();
+  const folder = cacheFolder();
   folder.create();
   const file = new File(folder, name);
   file.create();

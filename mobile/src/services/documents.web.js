@@ -1,11 +1,15 @@
 let shown = null;
 
+export function forgetDocuments() {
+  if (!shown) return;
+  URL.revokeObjectURL(shown.url);
+  shown.element.remove();
+  shown = null;
+}
+
 /** The last document stays in memory while its download or print dialog may still need it. */
 function mount(tag, { bytes, type }) {
-  if (shown) {
-    URL.revokeObjectURL(shown.url);
-    shown.element.remove();
-  }
+  forgetDocuments();
   const element = Object.assign(document.createElement(tag), { ariaHidden: 'true', tabIndex: -1 });
   element.style.cssText = 'position: fixed; width: 0; height: 0; border: 0';
   shown = { element, url: URL.createObjectURL(new Blob([bytes], { type })) };

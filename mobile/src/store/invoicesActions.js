@@ -1,6 +1,12 @@
 import { fileNameOf } from '@rentals/engine/invoices/present.js';
 
-import { actions } from './index.js';
+import { forgetDocuments } from '../services/documents';
+import { actions, state } from './appStore.js';
+
+// The last shared file names a guest, so it goes when the sign-in does.
+state.subscribe(({ status }, before) => {
+  if (before.status === 'signedIn' && status === 'signedOut') forgetDocuments();
+});
 
 const post = (url, data) => actions.callServer({ method: 'POST', url, data });
 const download = (url, params) => actions.callServer({ url, params, responseType: 'arraybuffer' });
