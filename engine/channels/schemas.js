@@ -21,7 +21,7 @@ const address = text(2000)
   .refine((url) => WEB_ADDRESS.test(url), problem('notAnAddress'));
 
 /** AlpineBits allows eight characters. */
-export const roomCode = text(8);
+const roomCode = text(8);
 
 const sharedFields = {
   kind: optional(z.enum(CHANNEL_KINDS), 'channelManager'),
@@ -64,3 +64,31 @@ export const alpineBitsChannelSchema = (isNew) =>
   });
 
 export const guestNightsSchema = withStayLength(z.object({ checkIn: date, checkOut: date }));
+
+function checkRooms(rooms, context) {
+  const refuse = (index, code) =>
+    context.addIssue({ code: 'custom', path: [index, 'code'], ...problem(code) });
+  if (!rooms.some(({ code }) => code)) refuse(0, 'roomCodeNeeded');
+  for (const [index, { code }] of rooms.entries()) {
+    if (code && rooms.findIndex((room) => room.code === code) < index)
+      refuse(index, 'roomCodeTwice');
+  }
+}
+
+const roomsSchema = z
+  .array(z.object({ unitId: id, code: optional(roomCode) }))
+  .superRefine(checkRooms);
+
+/** A form has one room code for each unit, and yields them as `unitCodes`. */
+export const channelFormSchema = (protocol, isNew) =>
+  protocol === 'ical'
+    ? calendarChannelSchema
+    : alpineBitsChannelSchema(isNew)
+        .omit({ unitCodes: true })
+        .extend({ rooms: roomsSchema })
+        .transform(({ rooms, ...channel }) => ({
+          ...channel,
+          unitCodes: Object.fromEntries(
+            rooms.filter(({ code }) => code).map(({ code, unitId }) => [code, unitId]),
+          ),
+        }));

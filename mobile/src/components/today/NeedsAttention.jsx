@@ -9,6 +9,7 @@ import {
   useRecords,
   useRefusedChanges,
 } from '../../store/index.js';
+import { useChannelAttention } from '../channels/ChannelAttention';
 import { IconButton, ListRow, problemText, RowCard, Section, useFormat } from '../index.js';
 import { RefusedChanges } from '../sync/RefusedChanges';
 
@@ -54,15 +55,16 @@ function AlertRow({ alert: { id, kind, params, reservationId } }) {
   );
 }
 
-/** `needs` are those of `staysNeedingAttention`. Alerts about a block are questions for channels. */
+/** `needs` are those of `staysNeedingAttention`. */
 export function NeedsAttention({ needs }) {
   const { t } = useTranslation('today');
   const format = useFormat();
   const navigation = useNavigation();
   const { units } = useCatalog();
-  const alerts = useRecords('alerts').filter((alert) => !alert.blockId);
+  const alerts = useRecords('alerts');
   const refused = useRefusedChanges();
-  const hasRows = needs.length + alerts.length > 0;
+  const channelRows = useChannelAttention();
+  const hasRows = needs.length + channelRows.length + alerts.length > 0;
   if (!hasRows && refused.length === 0) return null;
 
   const describe = (stay) =>
@@ -100,6 +102,7 @@ export function NeedsAttention({ needs }) {
       {hasRows && (
         <RowCard>
           {needs.flatMap(rowsFor)}
+          {channelRows}
           {alerts.slice(0, ALERTS_AT_ONCE).map((alert) => (
             <AlertRow key={alert.id} alert={alert} />
           ))}

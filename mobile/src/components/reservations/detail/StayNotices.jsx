@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { StayToBlock } from '../../channels/StayToBlock';
 import { Button, Notice } from '../../index.js';
 
 /** What must be known about a stay before anything else, each with the way onward. */
@@ -30,6 +31,7 @@ export function StayNotices({ stay }) {
         </Notice>
       )}
       {stay.notes ? <Notice tone="warm" icon="note-text-outline" message={stay.notes} /> : null}
+      <StayToBlock stay={stay} />
     </>
   );
 }

@@ -1,0 +1,76 @@
+import { oldestFirst } from '@rentals/engine';
+import { overallStatus } from '@rentals/engine/channels/health.js';
+import { useTranslation } from 'react-i18next';
+
+import { ChannelLog } from '../../components/channels/ChannelLog';
+import { ChannelStatus, lastSyncText, unitNamesOf } from '../../components/channels/ChannelStatus';
+import { SetupNotices } from '../../components/channels/SetupNotices';
+import { SyncButton } from '../../components/channels/SyncButton';
+import { Button, choose, ListRow, RowCard, Screen, Section } from '../../components/index.js';
+import { BookingEngineCard } from '../../components/website/BookingEngineCard';
+import { useCatalog, useRecords } from '../../store/index.js';
+
+const ICONS = { ical: 'calendar-sync-outline', alpinebits: 'swap-horizontal' };
+const LOG_ENTRIES = 8;
+
+export function ChannelsScreen({ navigation }) {
+  const { t } = useTranslation('channels');
+  const { units } = useCatalog();
+  const channels = [...useRecords('channels')].sort(oldestFirst);
+  const [managers, engines] = ['channelManager', 'bookingEngine'].map((kind) =>
+    channels.filter((channel) => channel.kind === kind),
+  );
+
+  async function connect() {
+    const options = Object.entries(ICONS).map(([value, icon]) => ({
+      value,
+      icon,
+      label: t(`protocol.${value}`),
+      hint: t(`protocolHint.${value}`),
+    }));
+    const protocol = await choose({ title: t('connect'), options });
+    if (protocol) navigation.navigate('ChannelForm', { protocol });
+  }
+
+  const rowOf = (channel) => (
+    <ListRow
+      key={channel.id}
+      icon={channel.fault ? 'alert-circle-outline' : ICONS[channel.protocol]}
+      tone={channel.fault ? 'bad' : 'brand'}
+      title={`${channel.name} · ${unitNamesOf(channel, units)}`}
+      subtitle={`${t(`status.${channel.status}`)} · ${lastSyncText(channel.lastSyncAt, t)}`}
+      onPress={() => navigation.navigate('Channel', { id: channel.id })}
+    />
+  );
+  const hasAny = channels.length > 0;
+  const connectButton = (
+    <Button
+      variant={hasAny ? 'outline' : 'main'}
+      icon="plus"
+      label={t('connect')}
+      onPress={connect}
+    />
+  );
+
+  return (
+    <Screen title={t('title')} footer={hasAny ? <SyncButton channels={channels} /> : connectButton}>
+      <Section
+        title={t('kind.channelManager')}
+        hint={managers.length === 0 ? t('empty') : undefined}
+        action={<ChannelStatus status={overallStatus(managers)} />}>
+        {managers.length > 0 && <RowCard>{managers.map(rowOf)}</RowCard>}
+      </Section>
+      {hasAny && connectButton}
+      <SetupNotices channels={channels} />
+      {engines.length > 0 && (
+        <Section
+          title={t('kind.bookingEngine')}
+          action={<ChannelStatus status={overallStatus(engines)} />}>
+          <RowCard>{engines.map(rowOf)}</RowCard>
+        </Section>
+      )}
+      <BookingEngineCard />
+      {hasAny && <ChannelLog channels={channels} limit={LOG_ENTRIES} />}
+    </Screen>
+  );
+}
