@@ -1,38 +1,19 @@
 import { todayAt } from '../catalog.js';
-import { createLedger, touching } from '../ledger/ledger.js';
+import { occupantsReadOnce, withShortcuts } from '../ledger/nested.js';
 import { derivedId, isSame } from '../operations/lookUp.js';
 import { applyChanges } from './applyChanges.js';
+import { unitOf } from './bookingFields.js';
 import { recallFeed, recallServed, rememberFeed } from './feedMemory.js';
-import { merged } from './ranges.js';
 import { reconcileCalendar } from './reconcileCalendar.js';
 import { reconcileMessages, UNKNOWN_BOOKING } from './reconcileMessages.js';
 
-/** Runs `work` on a ledger that has read the nights of all `changes` at once, not stay by stay. */
-async function withNightsRead(ledger, changes, work) {
-  const runs = merged(changes.map(({ stay }) => stay));
-  if (runs.length === 0) return work(ledger);
-  const span = { checkIn: runs[0].checkIn, checkOut: runs.at(-1).checkOut };
-  const read = new Map();
-  async function occupants(range) {
-    if (range.checkIn < span.checkIn || range.checkOut > span.checkOut)
-      return ledger.occupants(range);
-    const { unitId } = range;
-    if (!read.has(unitId)) read.set(unitId, await ledger.occupants({ unitId, ...span }));
-    const { reservations, blocks } = read.get(unitId);
-    const touches = touching(range);
-    return { reservations: reservations.filter(touches), blocks: blocks.filter(touches) };
-  }
-  const inner = createLedger({ ...ledger, source: { ...ledger, occupants } });
-  const result = await work(inner);
-  for (const { type, record } of inner.changes()) {
-    if (record.deleted) ledger.remove(type, record.id);
-    else ledger.put(type, record);
-  }
-  return result;
+/** Reads the nights of all `changes` at once, not stay by stay. */
+function apply(ledger, channel, changes, options) {
+  const stays = changes.map(({ stay }) => ({ ...stay, unitId: unitOf(channel, stay) }));
+  return withShortcuts(ledger, { occupants: occupantsReadOnce(ledger, stays) }, (inner) =>
+    applyChanges(inner, channel, changes, options),
+  );
 }
-
-const apply = (ledger, channel, changes, options) =>
-  withNightsRead(ledger, changes, (inner) => applyChanges(inner, channel, changes, options));
 
 /** Applies a poll of a calendar feed. Gives `notices`, new `conflicts` and what was `found`. */
 export async function applyCalendar(ledger, channel, calendar) {

@@ -2,7 +2,9 @@ import { ZERO } from '../money.js';
 import { isSame } from '../operations/lookUp.js';
 import { datesOf } from './ranges.js';
 
-export const NO_GUEST = { firstName: '', lastName: '', phone: '', email: '' };
+export const unitOf = (channel, stay) => channel.unitId ?? channel.unitCodes[stay.code];
+
+const NO_GUEST = { firstName: '', lastName: '', phone: '', email: '' };
 
 /**
  * A stay as a channel tells it, in a reservation's fields. A price in another currency is no price:
@@ -13,7 +15,7 @@ export function bookingFields(channel, stay, { currency }) {
   const commission = isOurs(stay.commission) ? stay.commission.amount : null;
   const isForeign = stay.total && !isOurs(stay.total);
   return {
-    unitId: channel.unitId ?? channel.unitCodes[stay.code],
+    unitId: unitOf(channel, stay),
     ...datesOf(stay),
     adults: stay.adults ?? null,
     children: stay.childAges?.length ?? 0,
