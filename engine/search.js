@@ -52,16 +52,23 @@ function wordsOf(query) {
     .map(spellingsOf);
 }
 
+function holdsAll(text, words) {
+  for (const spellings of words) {
+    const found = text.includes(spellings[0]) || (spellings[1] && text.includes(spellings[1]));
+    if (!found) return false;
+  }
+  return true;
+}
+
+/** A list's texts side by side: looking each one up would cost more than searching it. */
+export const searchTextsOf = derivedOnce((reservations) => reservations.map(searchTextOf));
+
 /** The stays whose lead guest's name or phone number holds every word of the query. */
 export function searchStays(reservations, query) {
-  return wordsOf(query.trim()).reduce(
-    (found, [spelling, other]) =>
-      found.filter((stay) => {
-        const text = searchTextOf(stay);
-        return text.includes(spelling) || (other !== undefined && text.includes(other));
-      }),
-    reservations,
-  );
+  const words = wordsOf(query.trim());
+  if (words.length === 0) return reservations;
+  const texts = searchTextsOf(reservations);
+  return reservations.filter((_, index) => holdsAll(texts[index], words));
 }
 
 /** An empty list of choices lets all through. A stay is in a date range if any of its days is. */
