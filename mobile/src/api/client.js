@@ -1,7 +1,7 @@
 import { Refusal } from '@rentals/engine';
 import axios from 'axios';
 
-export const TIME_LIMIT_MS = 20_000;
+const TIME_LIMIT_MS = 20_000;
 
 /** A download's refusal arrives as bytes. */
 function errorIn(data) {

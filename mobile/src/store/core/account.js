@@ -27,8 +27,11 @@ export async function openAccount(ownerId, { state, request, whileBusy, ...devic
   const { now, newId } = device;
   let isClosed = false;
   const show = (values) => isClosed || state.setState(values);
+  const readOne = async (key) => (await device.storage.read([key]).catch(() => []))[0];
   const storage = {
     ...device.storage,
+    // One unreadable key must not hide the others. It reads as nothing, which counts as damage.
+    read: (wanted) => device.storage.read(wanted).catch(() => Promise.all(wanted.map(readOne))),
     // Work that is under way at sign-out must not put anything back.
     write: (entries) =>
       isClosed ? Promise.reject(new Refusal('signInRequired')) : device.storage.write(entries),

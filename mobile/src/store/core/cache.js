@@ -4,7 +4,7 @@ import { takingTurns } from './turns.js';
 import { createPages, describePage } from './pages.js';
 import { isUnsettled, monthOf, openSince } from './tables.js';
 
-export const FORMAT = 1;
+const FORMAT = 1;
 
 const ALWAYS = 'always';
 const PARTS_OF_A_STAY = ['guests', 'payments', 'invoices'];
@@ -49,7 +49,7 @@ export async function openCache({ storage, keys, prefix, cipher, now, newId, onT
     () => true,
     () => false,
   );
-  const [stored] = await storage.read([positionKey]).catch(() => []);
+  const [stored] = await storage.read([positionKey]);
   const position = readPosition(stored);
   const pageKeys = keys.filter((key) => key.startsWith(pagePrefix));
   const pages = createPages({ prefix: pagePrefix, keys: pageKeys, cipher });
@@ -67,8 +67,6 @@ export async function openCache({ storage, keys, prefix, cipher, now, newId, onT
     await storage.remove([...emptied, ...unusable]);
     unusable = [];
   }
-
-  const readOne = async (key) => (await storage.read([key]).catch(() => []))[0];
 
   /** A stay is shelved by the month of its check-out, and its parts go with it. */
   function shelfFor(type, record) {
@@ -90,10 +88,7 @@ export async function openCache({ storage, keys, prefix, cipher, now, newId, onT
      * as changes. A damaged page makes the feed start over.
      */
     async read(wanted) {
-      const wantedKeys = wanted.map((page) => page.key);
-      const texts = await storage
-        .read(wantedKeys)
-        .catch(() => Promise.all(wantedKeys.map(readOne)));
+      const texts = await storage.read(wanted.map((page) => page.key));
       return () =>
         wanted.flatMap((page, index) => {
           try {
