@@ -1,5 +1,6 @@
 import { offerOf } from '../availability.js';
 import { requireById, todayAt } from '../catalog.js';
+import { withCommission } from '../channels/commission.js';
 import { ZERO } from '../money.js';
 import { saveReservation } from '../operations/reservations.js';
 import { activePlansFor } from '../pricing/plans.js';
@@ -61,9 +62,13 @@ export async function placeRequest(ledger, website, request, { id, source }) {
   if (priced.grandTotal !== request.shownTotal) throw new Refusal('priceChanged');
   const { firstName, lastName, email, phone } = request;
   const commissionRate = source === 'engine' ? website.commissionRate : 0;
+  const { commission } = withCommission({ ...priced, commissionRate });
   return saveReservation(
     ledger,
     { ...request, id, leadGuest: { firstName, lastName, email, phone } },
-    { origin: { source, ...(commissionRate > 0 && { commissionRate }) }, by: { kind: 'guest' } },
+    {
+      origin: { source, ...(commissionRate > 0 && { commissionRate, commission }) },
+      by: { kind: 'guest' },
+    },
   );
 }

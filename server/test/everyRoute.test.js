@@ -52,7 +52,7 @@ async function ownerOfEverything() {
   await host.post('/guests', { reservationId, lastName: name, docNumber: 'X123' });
   await host.post('/payments', { reservationId, amount: 10 });
   await host.post('/invoices', { reservationId });
-  await host.request('POST', '/channels', { protocol: 'ical', unitId, name });
+  await host.post('/channels', { protocol: 'ical', unitId, name });
   await publishSite(host, { title: name });
   return host;
 }

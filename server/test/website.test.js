@@ -255,11 +255,16 @@ describe('a request', () => {
     const { headers } = await engine.book(wish);
     assert.match(headers.get('content-security-policy'), /frame-ancestors \*/);
     assert.equal(headers.get('x-frame-options'), null);
+    await host.post('/website', { commissionRate: '2,5' });
+    await engine.book({ ...wish, checkIn: '2030-07-01', checkOut: '2030-07-03' });
     const booked = (await host.list('/reservations')).map(({ source, commission }) => [
       source,
       commission,
     ]);
-    assert.deepEqual(booked, [['engine', '0.00']]);
+    assert.deepEqual(booked, [
+      ['engine', '0.00'],
+      ['engine', '5.00'],
+    ]);
   });
 
   test('keeps markup and javascript: addresses as text, on pages and in mail', async () => {
