@@ -56,7 +56,7 @@ test('with the server out of reach the app opens, checks in and shows what is re
     lastName: 'Rossi',
   });
   await page.goto('/');
-  await seeText(page, '2 changes will be sent');
+  await seeText(page, '2 changes are waiting');
   await screenshot(page, 'offline-today');
   const stored = JSON.stringify(await everythingStored(page));
   assert.match(stored, /Đurđević/);

@@ -1,8 +1,10 @@
 import { isDate, matching, Refusal } from '#engine';
 import { occupantsReadOnce, withShortcuts } from '#engine/ledger/nested.js';
 import { receiptId, replayChanges } from '#engine/offline/replay.js';
+import { logger } from '../logger.js';
 import { Record, toRecord } from '../models/Record.js';
-import { write } from './writePath.js';
+import { mailConflicts } from './channels/conflictMail.js';
+import { read, write } from './writePath.js';
 
 const STAY_PARTS = ['guests', 'payments'];
 const IN_ONE_GO = { batchSize: 5000, lean: true };
@@ -50,12 +52,32 @@ async function readAhead(ledger, changes) {
   };
 }
 
-/** Replays a device's queue in one transaction. */
-export const replayQueue = (ownerId, changes) =>
-  write(ownerId, async (ledger) => {
-    const shortcuts = await readAhead(
-      ledger,
-      changes.filter((change) => !change.refusal),
-    );
-    return withShortcuts(ledger, shortcuts, (inner) => replayChanges(inner, changes));
-  });
+/** Those of the stays that the changes name which were not in conflict before and are now. */
+async function newConflicts(before, after, changes) {
+  const ids = [];
+  for (const { type, recordId } of changes) {
+    const stay = type === 'reservations' && after.get(recordId);
+    if (stay?.conflict && !(await before.get(type, recordId))?.conflict) ids.push(recordId);
+  }
+  return [...new Set(ids)];
+}
+
+async function replay(ledger, changes) {
+  const wellFormed = changes.filter((change) => !change.refusal);
+  const stored = await readAhead(ledger, wellFormed);
+  const answer = await withShortcuts(ledger, stored, (inner) => replayChanges(inner, changes));
+  const written = new Map(ledger.changes().map(({ record }) => [record.id, record]));
+  return { answer, conflicts: await newConflicts(stored, written, wellFormed) };
+}
+
+/** Replays a device's queue in one transaction, and mails the owner about the overlaps it brought. */
+export async function replayQueue(account, changes) {
+  const { answer, conflicts } = await write(account._id, (ledger) => replay(ledger, changes));
+  if (conflicts.length > 0) {
+    // The device does not wait for a mail server.
+    read(account)
+      .then((ledger) => mailConflicts(ledger, conflicts))
+      .catch((err) => logger.error({ err }, 'A conflict could not be mailed'));
+  }
+  return answer;
+}

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
+import { setTimeout as pause } from 'node:timers/promises';
 import mongoose from 'mongoose';
 
 import { addDays } from '#engine';
@@ -37,6 +38,27 @@ test('a save reaches a waiting device through another server process', async (t)
   const rival = second.actions.save('reservations', host.stay('2031-05-02', '2031-05-04'));
   await assert.rejects(rival, { code: 'overlap' });
 });
+
+test(
+  'a stay that overlaps on arrival is flagged, and the owner gets one mail',
+  { timeout: 60_000 },
+  async (t) => {
+    const host = await newHost(server);
+    const device = await deviceOf(t, host);
+    await device.setLine('down');
+    const leadGuest = { lastName: 'Promised' };
+    const { id } = await device.actions.save(
+      'reservations',
+      host.stay('2031-05-01', '2031-05-03', { leadGuest }),
+    );
+    await host.book('2031-05-02', '2031-05-04');
+    await device.setLine('lossy');
+    await device.setLine('up');
+    assert.equal(device.get('reservations', id).conflict, true);
+    while (!server.output.includes('Promised')) await pause(20, null, { signal: t.signal });
+    assert.equal(server.output.match(/Promised/g).length, 1);
+  },
+);
 
 test('a queue longer than one replay arrives whole and in order', async (t) => {
   const host = await newHost(server);

@@ -4,6 +4,7 @@ import { createSender } from './sender.js';
 
 // Short enough for the answer to beat the time limit on a call.
 const WAIT_SECONDS = 15;
+const PAGES_PER_SAVE = 10;
 const RETRY_MS = [500, 1000, 2000, 3000, 5000];
 
 /**
@@ -46,6 +47,7 @@ export function startSync({ queue, cache, replica, request, now, onOnline }) {
     await sendWaiting(signal);
     const answered = queue.waiting.filter((entry) => entry.result);
     let wait = hasHeard && !isAsked && answered.length === 0 ? WAIT_SECONDS : 0;
+    let pagesRead = 0;
     for (let more = true; more; wait = 0) {
       const since = replica.cursor();
       const page = await readFeed(since, since ? wait : 0, signal);
@@ -53,9 +55,10 @@ export function startSync({ queue, cache, replica, request, now, onOnline }) {
       onOnline(true);
       const along = () => void (more || settle(answered));
       await replica.receive(page, { since, now: now(), along });
-      const saved = cache.save();
-      // Otherwise a first sync would pile up in memory faster than it is written.
-      if (more) await saved;
+      pagesRead += 1;
+      // Each save rewrites the half-filled pages of every month, so a first sync saves seldom.
+      if (!more) cache.save();
+      else if (pagesRead % PAGES_PER_SAVE === 0) await cache.save();
     }
   }
 
