@@ -1,5 +1,5 @@
 import { addDays, countNights, isDate } from '@rentals/engine';
-import { useRef } from 'react';
+import { memo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -15,7 +15,7 @@ import { checkOutAfter } from './stayValues.js';
 import { useRuleField } from './useRuleField.js';
 
 /** Check-in and check-out, with one line under both for the nights or for what is wrong with them. */
-export function DateRangeFields({ form, problems, labels }) {
+export const DateRangeFields = memo(function DateRangeFields({ form, problems, labels }) {
   const { t } = useTranslation('reservations');
   const format = useFormat();
   const from = useRuleField(form, 'checkIn', problems);
@@ -64,4 +64,4 @@ export function DateRangeFields({ form, problems, labels }) {
       <FieldError error={to.error !== from.error && to.error} />
     </Stack>
   );
-}
+});

@@ -1,14 +1,15 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCatalog } from '../../../store/index.js';
 import { Card, FieldError, Section, Stepper, useFormat } from '../../index.js';
 import { useRuleField } from './useRuleField.js';
 
-export function ExtrasField({ form, quote, saved }) {
+export const ExtrasField = memo(function ExtrasField({ form, problems, saved, reprice }) {
   const { t } = useTranslation('reservations');
   const format = useFormat();
   const catalog = useCatalog();
-  const { value: chosen, onChange, error } = useRuleField(form, 'extras', quote.problems);
+  const { value: chosen, onChange, error } = useRuleField(form, 'extras', problems);
   const lineOf = (lines, id) => lines?.find((line) => line.extraId === id);
   const extras = catalog.extras.filter(
     ({ id, active }) => active || lineOf(chosen, id) || lineOf(saved?.extras, id),
@@ -25,7 +26,7 @@ export function ExtrasField({ form, quote, saved }) {
     <Section title={t('form.extras')}>
       <Card gap={12}>
         {extras.map((extra) => {
-          const { price, chargeBy } = lineOf(quote.stay?.extras, extra.id) ?? extra;
+          const { price, chargeBy } = (!reprice && lineOf(saved?.extras, extra.id)) || extra;
           return (
             <Stepper
               key={extra.id}
@@ -40,4 +41,4 @@ export function ExtrasField({ form, quote, saved }) {
       </Card>
     </Section>
   );
-}
+});

@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FieldError, Row, Stack, Stepper, TextField } from '../../index.js';
 import { useRuleField } from './useRuleField.js';
 
-export function PartyFields({ form, problems }) {
+export const PartyFields = memo(function PartyFields({ form, problems }) {
   const { t } = useTranslation('reservations');
   const adults = useRuleField(form, 'adults', problems);
   const children = useRuleField(form, 'children', problems);
@@ -42,4 +43,4 @@ export function PartyFields({ form, problems }) {
       )}
     </Stack>
   );
-}
+});

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { blockSchema, holdsNights, schemaFor } from '@rentals/engine';
-import { memo, useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as newId } from 'uuid';
 
@@ -29,9 +29,9 @@ import { useLiveQuote } from './useLiveQuote.js';
 
 const AT_THE_TOP = ['checkIn', 'checkOut', 'adults', 'children', 'unitId'];
 
-const LeadGuestFields = memo(function LeadGuestFields({ control, shownFields }) {
+const LeadGuestFields = memo(function LeadGuestFields({ form }) {
   const { t } = useTranslation('reservations');
-  const fields = { form: { control, shownFields }, prefix: 'leadGuest.' };
+  const fields = { form, prefix: 'leadGuest.' };
   return (
     <Section title={t('form.leadGuest')}>
       <Card>
@@ -92,6 +92,13 @@ export function StayForm({ purpose, saved, defaultValues }) {
     { value: true, label: t('block.close'), icon: 'lock-outline' },
   ];
   const parts = { form, quote, saved };
+  // `form` is a new object at every keystroke, which would draw every part again.
+  const { control, shownFields, getValues, setValue } = form;
+  const fields = useMemo(
+    () => ({ control, shownFields, getValues, setValue }),
+    [control, shownFields, getValues, setValue],
+  );
+  const checked = { form: fields, problems: quote.problems };
 
   return (
     <Screen
@@ -112,16 +119,16 @@ export function StayForm({ purpose, saved, defaultValues }) {
       {!isBlock && !isClosed && (
         <>
           <Card>
-            <DateRangeFields form={form} problems={quote.problems} />
-            <PartyFields form={form} problems={quote.problems} />
+            <DateRangeFields {...checked} />
+            <PartyFields {...checked} />
           </Card>
-          <UnitOffers {...parts} />
+          <UnitOffers {...checked} offers={quote.offers} closures={quote.closures} />
         </>
       )}
-      {!isBlock && <LeadGuestFields control={form.control} shownFields={form.shownFields} />}
+      {!isBlock && <LeadGuestFields form={fields} />}
       {!isBlock && !isClosed && (
         <>
-          <ExtrasField {...parts} />
+          <ExtrasField {...checked} saved={saved} reprice={quote.values.reprice} />
           <Section title={t('price.title')}>
             <PriceFields {...parts} />
             <QuoteCard quote={quote} />

@@ -1,5 +1,5 @@
 import { findById, isBookable } from '@rentals/engine';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCatalog } from '../../../store/index.js';
@@ -40,12 +40,12 @@ function fewOf(options, chosenId) {
 }
 
 /** The unit's field, which says what is free for the dates and party, and at what price. */
-export function UnitOffers({ form, quote }) {
+export const UnitOffers = memo(function UnitOffers({ form, offers, closures, problems }) {
   const { t } = useTranslation('reservations');
   const format = useFormat();
   const { units, properties } = useCatalog();
   const [picking, setPicking] = useState(false);
-  const { offers, closures, problems } = quote;
+
   const unitId = useRuleField(form, 'unitId', problems);
 
   const options = useMemo(() => {
@@ -112,4 +112,4 @@ export function UnitOffers({ form, quote }) {
       ))}
     </Section>
   );
-}
+});

@@ -18,11 +18,16 @@ import { stayChanges } from './stayValues.js';
 const PRICED_BY = Object.keys(staySchema.shape);
 const ANYONE = { lastName: '?' };
 
+/** The same object for as long as its content is the same, so that what shows it can rest. */
+function useUnchanged(value) {
+  const json = JSON.stringify(value);
+  return useMemo(() => JSON.parse(json), [json]);
+}
+
 /** The form's values that the price depends on, so that typing a name prices nothing. */
 function usePricedValues(form) {
   const watched = useWatch({ control: form.control, name: PRICED_BY });
-  const key = JSON.stringify(Object.fromEntries(PRICED_BY.map((name, i) => [name, watched[i]])));
-  return useMemo(() => JSON.parse(key), [key]);
+  return useUnchanged(Object.fromEntries(PRICED_BY.map((name, i) => [name, watched[i]])));
 }
 
 /** Reads the values as a save would. Gives no `stay` while one of them is unfinished or wrong. */
@@ -49,11 +54,8 @@ export function useLiveQuote(form, { id, saved, opened }) {
   const [now] = useState(Date.now);
   const values = usePricedValues(form);
   const { checkIn, checkOut, adults, children, childAges, reprice } = values;
-  const searchKey = JSON.stringify({ checkIn, checkOut, adults, children, childAges });
-  const search = useMemo(
-    () => availabilitySchema.safeParse(JSON.parse(searchKey)).data,
-    [searchKey],
-  );
+  const typed = useUnchanged({ checkIn, checkOut, adults, children, childAges });
+  const search = useMemo(() => availabilitySchema.safeParse(typed).data, [typed]);
   const occupants = useOccupants({ from: search?.checkIn ?? today, to: search?.checkOut ?? today });
 
   const offers = useMemo(() => {
@@ -68,16 +70,18 @@ export function useLiveQuote(form, { id, saved, opened }) {
     }));
   }, [catalog, search, occupants, id, saved, reprice, now]);
 
-  return useMemo(() => {
-    const { stay, problems, passedOver = [] } = quote(catalog, values, { saved, opened });
-    const overlap = offers.find(({ unit }) => unit.id === values.unitId)?.overlap;
-    return {
-      values,
-      stay,
-      offers,
-      passedOver,
-      problems: overlap ? [overlap, ...problems] : problems,
-      closures: stay ? channelBlocksOn(stay, occupants) : [],
-    };
-  }, [catalog, values, saved, opened, offers, occupants]);
+  const {
+    stay,
+    problems,
+    passedOver = [],
+  } = useMemo(() => quote(catalog, values, { saved, opened }), [catalog, values, saved, opened]);
+  const overlap = offers.find(({ unit }) => unit.id === values.unitId)?.overlap;
+  return {
+    values,
+    stay,
+    offers,
+    passedOver,
+    problems: useUnchanged(overlap ? [overlap, ...problems] : problems),
+    closures: useUnchanged(stay ? channelBlocksOn(stay, occupants) : []),
+  };
 }

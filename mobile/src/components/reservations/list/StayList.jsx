@@ -1,4 +1,4 @@
-import { memo, useCallback, useEffect, useRef, useState } from 'react';
+import { memo, useCallback, useDeferredValue, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
@@ -69,7 +69,7 @@ const FoundStays = memo(function FoundStays({ query, filters, onClear }) {
       renderItem={renderItem}
       initialNumToRender={7}
       maxToRenderPerBatch={6}
-      windowSize={3}
+      windowSize={2}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingHorizontal: sizes.gutter, paddingBottom }}
       ListEmptyComponent={<NothingListed hasAny={hasAny} onClear={onClear} />}
@@ -91,7 +91,7 @@ export function StayList() {
         <SearchBox label={t('list.search')} value={query} onChange={setQuery} />
         <StayFilters filters={filters} onChange={setFilters} />
       </Stack>
-      <FoundStays query={query} filters={filters} onClear={clear} />
+      <FoundStays query={useDeferredValue(query)} filters={filters} onClear={clear} />
     </>
   );
 }
