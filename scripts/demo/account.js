@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import axios from 'axios';
 import { dateIn } from '#engine';
 import { createCatalog, owner } from './catalog.js';
+import { sellThroughChannels } from './channels.js';
 import { drawHouse } from './pictures.js';
 import { bookDirectly, liveThrough, planSeason } from './season.js';
 
@@ -19,20 +20,24 @@ async function signUp(serverUrl, credentials) {
 }
 
 /** Signs an invented host up and enters a season through the API, as the app would. */
-export async function createDemoAccount(serverUrl) {
+export async function createDemoAccount(serverUrl, site) {
   const credentials = {
     email: 'demo@example.com',
     password: `demo-${randomBytes(3).toString('hex')}`,
   };
-  const { post } = await signUp(serverUrl, credentials);
+  const { get, post } = await signUp(serverUrl, credentials);
   const today = dateIn(owner.timezone, Date.now());
   const { units, extras } = await createCatalog(post, today);
   for (const [number, unit] of units.entries()) {
     const headers = { 'Content-Type': 'image/jpeg' };
     await post(`units/${unit.id}/photos`, await drawHouse(number), { headers });
   }
-  for (const stay of planSeason(units, today)) {
-    await liveThrough(post, stay, await bookDirectly(post, stay, extras), today);
+  const stays = planSeason(units, today);
+  const sold = await sellThroughChannels({ get, post }, site, units, stays);
+  for (const stay of stays) {
+    const reservation = sold.has(stay) ? sold.get(stay) : await bookDirectly(post, stay, extras);
+    // Booking.com lists touching stays as one, so the second has no reservation of its own.
+    if (reservation) await liveThrough(post, stay, reservation, today);
   }
   return credentials;
 }

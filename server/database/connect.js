@@ -12,6 +12,8 @@ const CONNECTION_OPTIONS = {
   // Collections and indexes are made after the migrations, never in data of a newer format.
   autoCreate: false,
   autoIndex: false,
+  // After a jump of the clock, Mongoose would hold every query until the next heartbeat.
+  bufferCommands: false,
 };
 
 /** Connects Mongoose and leaves the data as it is. */
