@@ -8,8 +8,10 @@ import { chooseNationality } from './nationality.js';
 import { oddsOf, restrict, spell, total } from './odds.js';
 
 // A field read with less certainty than this is marked as doubtful.
-const SURE = { lastName: 0.9, firstName: 0.9, nationality: 0.95 };
-const SURE_WHEN_CHECKED = 0.98;
+const SURE = { lastName: 0.93, firstName: 0.93, nationality: 0.95 };
+const SURE_WHEN_CHECKED = 0.99;
+// Below this legibility, check digits can pass by luck, so every field is marked.
+const BARELY_LEGIBLE = 0.8;
 // Below this legibility, the rows are taken for other text or for a pattern.
 const LEAST_LEGIBLE = { valid: 0.5, invalid: 0.7 };
 
@@ -41,7 +43,7 @@ function certaintiesOf(layout, text, cells) {
 }
 
 /**
- * Turns a sighting (`{rows, columns, odds}`) into `{result, text, legibility}`, or null if it is
+ * Turns a sighting (`{rows, columns, odds}`) into `{result, legibility}`, or null if it is
  * not a zone. Legibility is the mean share that the cells give to the characters chosen.
  */
 export function decide(sighting, today) {
@@ -54,13 +56,14 @@ export function decide(sighting, today) {
   const text = repairNearTie(layout, spelt, cells);
 
   const certainties = { ...certaintiesOf(layout, text, cells), nationality: nationality.certainty };
+  const legibility = total(sighting.odds.map((odds, at) => oddsOf(odds, text[at]))) / text.length;
+  const isSure = (field) => certainties[field] >= (SURE[field] ?? SURE_WHEN_CHECKED);
   const unsure = Object.keys(certainties).filter(
-    (field) => !(certainties[field] >= (SURE[field] ?? SURE_WHEN_CHECKED)),
+    (field) => legibility < BARELY_LEGIBLE || !isSure(field),
   );
   const result = interpret(layout, text, today, unsure);
-  const legibility = total(sighting.odds.map((odds, at) => oddsOf(odds, text[at]))) / text.length;
   const needed = LEAST_LEGIBLE[result.checksValid ? 'valid' : 'invalid'];
   const hasDate = result.checksValid || result.birthDate || result.docExpiry;
   const isZone = legibility >= needed && hasDate && /^[^<].*</.test(text);
-  return isZone ? { result, text, legibility, certainties } : null;
+  return isZone ? { result, legibility } : null;
 }

@@ -1,5 +1,5 @@
 import { decide } from './decide.js';
-import { examine } from './examine.js';
+import { EFFORT, examine } from './examine.js';
 import { hintFor } from './hints.js';
 import { normalise } from './odds.js';
 
@@ -53,7 +53,7 @@ export function createScanner({ today }) {
 
   return {
     add(frame) {
-      const found = examine(frame, today);
+      const found = examine(frame, today, EFFORT.live);
       if (found.reading) takeIn(found);
       const done = { result, done: true, hint: null };
       if (found.reading && isClean(result)) return done;

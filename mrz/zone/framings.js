@@ -2,7 +2,7 @@ import { SHAPES } from '../text/layouts.js';
 import { cellAt, middleColumn, placeOn, remeasure } from './line.js';
 
 // Misfit counts the cells that a framing gets wrong: blank ones inside it, printed ones outside.
-const MOST_MISFIT_A_LINE = 5;
+const [MOST_MISFIT_A_LINE, RIVAL_MISFIT] = [5, 2];
 const [OVERRUN_MISFIT, STAGGER_MISFIT] = [1.5, 1.2];
 // Real print wanders a little from the fixed pitch; this much of the measured drift is believed.
 const DRIFT_BELIEVED = 0.6;
@@ -54,9 +54,9 @@ export function findFramings(block) {
   const framings = SHAPES.flatMap(({ rows, columns }) =>
     block.slice(rows - 1).flatMap((_, top) => frameLines(block.slice(top, top + rows), columns)),
   );
-  return framings
-    .filter(({ misfit }) => misfit <= MOST_MISFIT_A_LINE)
-    .sort((a, b) => a.misfit - b.misfit);
+  framings.sort((a, b) => a.misfit - b.misfit);
+  const limit = Math.min(MOST_MISFIT_A_LINE, framings[0]?.misfit + RIVAL_MISFIT);
+  return framings.filter(({ misfit }) => misfit <= limit);
 }
 
 /** The framing's cells in reading order, each centred on its character. */

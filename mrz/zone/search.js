@@ -3,16 +3,16 @@ import { countPresent, placeOn, traceLine } from './line.js';
 import { findSeeds } from './seeds.js';
 
 // A zone is at least 30 characters long, and a level shows it best at 5 to 12 pixels each.
-const [SHORTEST_SIDE_SEARCHED, LIKELIEST_SIDE, MOST_PIXELS_SEARCHED] = [140, 520, 2.2e6];
-const [SEEDS_A_LEVEL, LONG_SEED] = [10, 7];
+const [SHORTEST_SIDE_SEARCHED, LIKELIEST_SIDE] = [140, 520];
+const LONG_SEED = 7;
 
 const longSide = (level) => Math.max(level.width, level.height);
 
-function levelsToSearch(pyramid) {
+function levelsToSearch(pyramid, mostPixels) {
   const unlikeliness = (level) => Math.abs(Math.log(longSide(level) / LIKELIEST_SIDE));
   return pyramid
     .filter((level) => longSide(level) >= SHORTEST_SIDE_SEARCHED)
-    .filter((level) => level.data.length <= MOST_PIXELS_SEARCHED)
+    .filter((level) => level.data.length <= mostPixels)
     .sort((a, b) => unlikeliness(a) - unlikeliness(b));
 }
 
@@ -28,13 +28,13 @@ function traceAtHalfStep(pyramid, seed) {
 }
 
 /** Yields each block of long fixed-pitch lines, and `[]` for print that is too short to be one. */
-export function* searchBlocks(pyramid) {
-  for (const level of levelsToSearch(pyramid)) {
+export function* searchBlocks(pyramid, { mostPixels, seedsALevel }) {
+  for (const level of levelsToSearch(pyramid, mostPixels)) {
     const tracedHere = [];
     let tried = 0;
     for (const seed of findSeeds(level)) {
       if (tracedHere.some((line) => liesOn(line, seed))) continue;
-      if (tried++ === SEEDS_A_LEVEL) break;
+      if (tried++ === seedsALevel) break;
       const line = traceLine(pyramid, seed) ?? traceAtHalfStep(pyramid, seed);
       if (!line) continue;
       const block = countPresent(line) >= SHORTEST_LINE ? growBlock(pyramid, line) : [];
