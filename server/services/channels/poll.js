@@ -10,7 +10,7 @@ import { sendAvailability } from './availability.js';
 import { exportUrlOf } from './calendarExport.js';
 import { mailConflicts } from './conflictMail.js';
 import { callChannel, requireOk } from './http.js';
-import { readCalendar } from './ical/readCalendar.js';
+import { readCalendarOnce } from './ical/recentCalendars.js';
 import { holding, takeLease, updateLeased, writeLeased } from './leases.js';
 import { channelOf, secretsOf } from './links.js';
 
@@ -45,7 +45,7 @@ async function pollCalendar(link, { channel, ledger: { catalog, now } }) {
   if (!link.url) return commit(link, () => ({}));
   const { status, body } = await callChannel(secretsOf(link).url);
   requireOk(status);
-  const calendar = readCalendar(body, {
+  const calendar = readCalendarOnce(body, {
     timeZone: timeZoneOf(catalog, channel.unitId),
     today: todayAt(catalog, channel.unitId, now),
   });

@@ -15,10 +15,10 @@ export function SetupNotices({ channels }) {
   }, [online]);
 
   if (!setup || channels.length === 0) return null;
-  const hasUnreadExport = channels.some((each) => each.exportUrl && !each.exportFetchedAt);
+  const hasExport = channels.some((each) => each.exportUrl);
   return (
     <>
-      {!setup.exportsReachable && hasUnreadExport && (
+      {!setup.exportsReachable && hasExport && (
         <Notice tone="caution" message={t('setup.unreachable')} />
       )}
       {!setup.mailSetUp && (

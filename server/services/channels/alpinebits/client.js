@@ -30,7 +30,8 @@ function agreedIn(answer) {
     const actions = versions?.find(({ version }) => version === VERSION)?.actions ?? [];
     return actions.flatMap(({ action, supports }) => [action, ...(supports ?? [])]);
   } catch {
-    throw new Refusal('notAlpineBits');
+    // Bookings are worth asking for even then; availability is not sent on a guess.
+    return [CAN.read];
   }
 }
 
