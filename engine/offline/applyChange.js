@@ -86,7 +86,7 @@ async function edit(ledger, queued) {
   const change = queued.live ? { ...queued, base: null, updatedAt: ledger.now } : queued;
   const { type, recordId: id, fields, live } = change;
   const saved = await requireRecord(ledger, type, id);
-  if (isSecondPerson(saved, change)) {
+  if (isSecondPerson(saved, queued)) {
     const guest = { ...fields, id: change.id, reservationId: saved.reservationId, isLead: false };
     return applied(await saveRecord(ledger, type, guest));
   }

@@ -127,6 +127,16 @@ test('two passports taken for one blank guest become two guests, and none is in 
   assert.doesNotMatch(JSON.stringify(books.find('history')), /C01X|L898|1984/);
 });
 
+test('a live scan from a device that is behind does not replace another passport', async () => {
+  const { books, editLead, replay } = await withStay();
+  const his = await editLead('12:00', { ...PASSPORT, docNumber: 'L898902C3' });
+  await replay(await editLead('11:00', PASSPORT), { ...his, live: true });
+  assert.deepEqual(
+    books.find('guests').map((guest) => guest.docNumber),
+    ['C01X00T47', 'L898902C3'],
+  );
+});
+
 test('a queued reservation keeps the price that was told, to the last detail', async () => {
   const touristTax = { periods: [{ from: '01-01', to: '12-31', amount: '1.33' }] };
   const { books, create, replay } = await withStay({ property: { touristTax } });
