@@ -7,7 +7,7 @@ const forbid = (group, message) => ({
 });
 
 export default defineConfig([
-  globalIgnores(['mobile/dist', 'mobile/.expo', '.cache', 'data', 'data-demo']),
+  globalIgnores(['mobile/dist', 'mobile/.expo', '.cache', 'data']),
   expo,
   {
     rules: {

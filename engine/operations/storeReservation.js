@@ -1,4 +1,5 @@
 import { findById } from '../catalog.js';
+import { withCommission } from '../channels/commission.js';
 import { overlapProblem } from '../overlap.js';
 import { Refusal } from '../refusal.js';
 import { holdsNights } from '../status.js';
@@ -91,7 +92,7 @@ export async function storeReservation(ledger, before, after, options = {}) {
   }
   if (before) record.editedAt = editTimes(before, record, editedAt);
 
-  const stored = ledger.put('reservations', record);
+  const stored = ledger.put('reservations', withCommission(record));
   await mirrorLeadGuest(ledger, before, stored);
   countPromotionUse(ledger, before, stored);
   const changes = before ? describeChanges(before, stored) : [];

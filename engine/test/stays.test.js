@@ -164,3 +164,10 @@ test('rebooking takes over guests, price and payments, once', async () => {
   assert.deepEqual(await books.run(rebook, stay.id, input), again);
   await assert.rejects(books.run(rebook, stay.id, {}), { code: 'alreadyRebooked' });
 });
+
+test('commission follows the price that the owner types for a calendar booking', async () => {
+  const books = await openBooks();
+  const stay = await syncBooking(books, '2027-06-10', '2027-06-12', { commissionRate: 15 });
+  assert.equal(stay.commission, '0.00');
+  assert.equal((await books.edit(stay, { agreedPrice: '250,10' })).commission, '37.52');
+});

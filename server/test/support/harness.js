@@ -59,6 +59,7 @@ export async function startServer({ env = {}, beside, clock } = {}) {
     PUBLIC_URL: '',
     SIGNUP: '',
     SMTP_URL: '',
+    SENTRY_DSN: '',
     CHANNEL_ALLOW_HOSTS: '',
     SECRET: env.DATA_DIR ? '' : 'a secret for tests only',
     MONGO_URL: database?.url ?? beside?.mongoUrl ?? '',
