@@ -25,7 +25,7 @@ const networkError = (code) => Object.assign(new Error(code), { code });
 /**
  * The API in memory, on the engine's own operations. Its `adapter` takes axios's place on the wire.
  *
- * `set` turns switches on and off: `offline`, `timeOut`, `locked` (423 at sign-in)
+ * `set` turns switches on and off: `offline`, `timeOut`, `loseReplies`, `locked` (423 at sign-in)
  * and `unauthorized` (401, with the code signInRequired or signInEnded). `on('POST /x/:id', handle)`
  * adds or replaces a route, and `requests` lists what was asked.
  */
@@ -131,7 +131,7 @@ export function createFakeApi({ pageSize = 1000 } = {}) {
     config.signal?.addEventListener('abort', end);
     const { status, data } = await respond(config, ending.signal);
     underWay.delete(end);
-    if (switches.offline) throw networkError('ERR_NETWORK');
+    if (switches.offline || switches.loseReplies) throw networkError('ERR_NETWORK');
     const isBytes = data instanceof ArrayBuffer;
     const response = { status, headers: {}, data: isBytes ? data : (JSON.stringify(data) ?? '') };
     if (status >= 400) throw Object.assign(new Error(`Status ${status}`), { response });
