@@ -1,7 +1,7 @@
 import { findById, todayAt } from '../catalog.js';
 import { channelStay } from '../operations/channelStay.js';
 import { rangeOf } from '../operations/conflicts.js';
-import { handOver } from '../operations/rebook.js';
+import { currentReservation, handOver } from '../operations/rebook.js';
 import { storeReservation } from '../operations/storeReservation.js';
 import { sharesNights } from '../overlap.js';
 import { holdsNights } from '../status.js';
@@ -19,12 +19,6 @@ export const originOf = (channel, stay) => ({
   confirmationCode: channel.unitId ? (stay.code ?? null) : null,
   channelCollectsTouristTax: channel.collectsTouristTax,
 });
-
-/** The reservation that stands for a stay today: the owner may have rebooked it. */
-export async function currentReservation(ledger, id) {
-  const reservation = await ledger.get('reservations', id);
-  return reservation?.rebookedAs ? currentReservation(ledger, reservation.rebookedAs) : reservation;
-}
 
 const storing = (channel) => ({ by: { kind: 'channel', name: channel.name }, overlap: 'flag' });
 

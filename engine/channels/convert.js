@@ -1,10 +1,11 @@
 import { channelStay } from '../operations/channelStay.js';
 import { identify, requireRecord } from '../operations/lookUp.js';
+import { currentReservation } from '../operations/rebook.js';
 import { storeReservation } from '../operations/storeReservation.js';
 import { Refusal } from '../refusal.js';
 import { parseOver } from '../schemas/parse.js';
 import { holdsNights } from '../status.js';
-import { currentReservation, originOf } from './applyChanges.js';
+import { originOf } from './applyChanges.js';
 import { bookingFields } from './bookingFields.js';
 import { blockIdOf, recallFeed, rememberFeed } from './feedMemory.js';
 import { datesOf, isCovered, sameDates, without } from './ranges.js';

@@ -7,6 +7,7 @@ import { removeRecord, saveRecord } from '../operations/records.js';
 import { changeStatus } from '../operations/status.js';
 import { fullName } from '../overlap.js';
 import { termsFor } from './changeSchema.js';
+import { followRebooking } from './followRebooking.js';
 import { mergeEdit } from './merge.js';
 import { chosenValues, fieldsOf, inputOf, pick, STAY_PART } from './parts.js';
 
@@ -127,4 +128,5 @@ const ACTIONS = { create, edit, remove, rebook: rebookClosed };
  * where some of it lost to another edit. A `live` change, whose owner is waiting for the answer, is
  * checked and priced like any other request.
  */
-export const applyChange = (ledger, change) => ACTIONS[change.action](ledger, change);
+export const applyChange = async (ledger, change) =>
+  ACTIONS[change.action](ledger, await followRebooking(ledger, change));

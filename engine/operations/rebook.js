@@ -6,15 +6,27 @@ import { derivedId, identify, requireRecord } from './lookUp.js';
 import { parseReservation, priceReservation } from './reservations.js';
 import { storeReservation } from './storeReservation.js';
 
+/** The reservation that stands for a stay today: the owner may have rebooked it. */
+export async function currentReservation(ledger, id) {
+  const reservation = await ledger.get('reservations', id);
+  return reservation?.rebookedAs ? currentReservation(ledger, reservation.rebookedAs) : reservation;
+}
+
+/** The id of a closed stay's guest on its successor. */
+export const guestIdIn = (successor, guest) =>
+  guest.isLead ? successor.leadGuestId : derivedId(successor.id, guest.id);
+
 /**
  * Hands a closed stay's payments to its successor, and copies its guests there. The closed stay
  * keeps its own guests, so that its record and any invoice still name them.
  */
 export async function handOver(ledger, closed, successor, { by } = {}) {
   for (const guest of await ledger.find('guests', { reservationId: closed.id })) {
-    const copy = guest.isLead
-      ? { ...guest, ...successor.leadGuest, id: successor.leadGuestId }
-      : { ...guest, id: derivedId(successor.id, guest.id) };
+    const copy = {
+      ...guest,
+      ...(guest.isLead && successor.leadGuest),
+      id: guestIdIn(successor, guest),
+    };
     ledger.put('guests', { ...copy, reservationId: successor.id });
   }
   for (const payment of await ledger.find('payments', { reservationId: closed.id })) {

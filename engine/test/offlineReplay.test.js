@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import fc from 'fast-check';
 
-import { changeStatus, createLedger, STATUSES } from '../index.js';
+import { changeStatus, createLedger, rebook, STATUSES } from '../index.js';
 import { issueInvoice } from '../invoices/issue.js';
 import { draftRebook, draftRemoval, draftSave, draftStatus } from '../offline/draftChange.js';
 import { mergeEdit } from '../offline/merge.js';
@@ -268,6 +268,42 @@ test('an offline rebooking takes over the payments at the price that was told', 
   await replay(change);
   const { paidTotal, grandTotal } = books.get('reservations', change.recordId);
   assert.deepEqual([paidTotal, grandTotal], ['40.00', '180.00']);
+});
+
+test('queued payments and scans follow a stay that was rebooked meanwhile, even twice', async () => {
+  const { books, stay, offline, editLead, replay, saved } = await withStay();
+  const reservationId = stay.id;
+  const absent = await books.save('guests', { reservationId, firstName: 'Absent' });
+  const queue = [
+    await offline('11:00', draftSave, 'payments', { reservationId, amount: 50 }),
+    await editLead('11:01', PASSPORT),
+    await offline('11:02', draftSave, 'guests', {
+      reservationId,
+      firstName: 'Ivo',
+      docNumber: 'L898902C3',
+    }),
+    await offline('11:03', draftRemoval, 'guests', absent.id),
+  ];
+  let current = stay;
+  for (let round = 0; round < 2; round += 1) {
+    await books.run(changeStatus, current.id, { status: 'cancelled' });
+    current = await books.run(rebook, current.id, {});
+  }
+  await replay(...queue);
+  assert.deepEqual(
+    [saved().paidTotal, books.get('reservations', current.id).paidTotal],
+    ['0.00', '50.00'],
+  );
+  assert.deepEqual(
+    books
+      .find('guests', { reservationId: current.id })
+      .map((each) => [each.firstName, each.docNumber])
+      .sort(),
+    [
+      ['Ana', 'C01X00T47'],
+      ['Ivo', 'L898902C3'],
+    ],
+  );
 });
 
 test('whatever a change holds, it gets a result', async () => {
