@@ -60,7 +60,12 @@ export const optionalText = (max) => optional(text(max), '');
 
 export const flag = (fallback) => optional(z.boolean(), fallback);
 
-export const list = (item, max) => z.array(item).max(max).default([]);
+export const list = (item, max) =>
+  z
+    .array(item)
+    .max(max)
+    .nullish()
+    .transform((items) => items ?? []);
 
 export const wholeNumber = (min, max) =>
   converted((input, refuse) => {

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
 import { parse } from '#engine';
-import { id, text } from '#engine/schemas/fields.js';
+import { id, optional, text } from '#engine/schemas/fields.js';
 import { deleteRecord, listRecords, readRecord, writeRecord } from '../services/records.js';
 
 export const listQuery = z.object({
-  after: text().optional(),
+  after: optional(text()),
   unitId: id.optional(),
   reservationId: id.optional(),
 });

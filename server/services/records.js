@@ -11,8 +11,9 @@ function recordsAfter(cursor) {
 }
 
 /** A page of records, oldest first, and the cursor of the next page or null. */
-export async function listRecords(ownerId, type, { after, ...filter }) {
-  const query = { ...filter, ...(after && recordsAfter(after)) };
+export async function listRecords(ownerId, type, { after, unitId, ...filter }) {
+  const ofUnit = unitId && { [type === 'rate-plans' ? 'unitIds' : 'unitId']: unitId };
+  const query = { ...filter, ...ofUnit, ...(after && recordsAfter(after)) };
   const found = await recordSource(ownerId).find(type, query, { limit: PAGE_SIZE + 1 });
   const items = found.slice(0, PAGE_SIZE);
   const last = items.at(-1);

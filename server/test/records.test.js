@@ -184,3 +184,22 @@ test('no value in any field gives a server error', async () => {
     assert.ok(status < 500, `${type} ${JSON.stringify(body)}`);
   }
 });
+
+test("a unit's rate plans can be listed, from a blank cursor too", async () => {
+  const host = await newHost(server);
+  const other = await host.addUnit();
+  const addPlan = (name, unitIds) => host.post('/rate-plans', { name, unitIds, pricePerNight: 80 });
+  await addPlan('Both', [other.id, host.unit.id]);
+  await addPlan('Other', [other.id]);
+  const { items } = await host.get(`/rate-plans?unitId=${host.unit.id}&after=`);
+  assert.deepEqual(
+    items.map((plan) => plan.name),
+    ['Both'],
+  );
+});
+
+test('null stands for an empty list, as many programs write one', async () => {
+  const host = await newHost(server);
+  const stay = await host.book('2027-05-02', '2027-05-03', { childAges: null, extras: null });
+  assert.deepEqual([stay.childAges, stay.extras, stay.grandTotal], [[], [], '100.00']);
+});
