@@ -49,7 +49,7 @@ test("a crash over a guest's document is reported without any of it, and has a w
   const host = await app.newHost();
   const stay = await host.book('2030-06-01', '2030-06-04');
 
-  const page = await app.open(null, { host, path: `/reservations/${stay.id}/guest` });
+  const page = await app.open(null, { host, path: `/reservations/${stay.id}/scan` });
   for (const [label, value] of Object.entries(GUEST)) await page.getByLabel(label).fill(value);
   await page.waitForFunction(() => globalThis.__SENTRY__);
   await page.evaluate(plantCrash);

@@ -1,1 +1,5 @@
-export const scanRoutes = {};
+import { ScanScreen } from '../../screens/scan/ScanScreen';
+
+export const scanRoutes = {
+  Scan: { screen: ScanScreen, path: 'reservations/:reservationId/scan' },
+};

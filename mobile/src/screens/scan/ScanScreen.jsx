@@ -1,0 +1,49 @@
+import { stayTitle } from '@rentals/engine';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { WithRecord } from '../../components/reservations/WithRecord';
+import { Review } from '../../components/scan/Review';
+import { Viewfinder } from '../../components/scan/Viewfinder';
+import { useRecordsOf } from '../../store/index.js';
+
+/** Goes through a party, from the camera to the form and back. Each step starts afresh. */
+function PartyScan({ stay }) {
+  const { t } = useTranslation('scan');
+  const documents = useRecordsOf('guests', stay.id).filter((guest) => guest.docNumber).length;
+  const [{ turn, result, problem, typing }, setStep] = useState({ turn: 0 });
+  const go = (step) => setStep((last) => ({ ...step, turn: last.turn + 1 }));
+  const shared = {
+    subtitle: documents > 0 ? t('documents', { count: documents }) : stayTitle(stay),
+    onRead: (read) => go({ result: read, problem }),
+  };
+
+  if (!result && !problem && !typing) {
+    return (
+      <Viewfinder
+        {...shared}
+        onProblem={(cause) => go({ problem: cause })}
+        onType={() => go({ typing: true })}
+      />
+    );
+  }
+  return (
+    <Review
+      key={turn}
+      {...shared}
+      reservationId={stay.id}
+      result={result}
+      problem={problem}
+      onNext={() => go({ problem })}
+      onCamera={() => go({})}
+    />
+  );
+}
+
+export function ScanScreen({ route }) {
+  return (
+    <WithRecord type="reservations" id={route.params.reservationId}>
+      {(stay) => <PartyScan stay={stay} />}
+    </WithRecord>
+  );
+}
