@@ -10,9 +10,12 @@ export const isOutdated = (invoice, reservation) =>
     [reservation.grandTotal, reservation.price.vat, reservation.checkIn, reservation.checkOut],
   );
 
-/** A stay that a channel or an offline device cancelled keeps its invoice until the owner confirms. */
-export const awaitsCreditNote = ({ status, invoiceId }) =>
-  status === 'cancelled' && Boolean(invoiceId);
+/**
+ * A stay that a channel or an offline device cancelled keeps its invoice until the owner confirms.
+ * So does a rebooked no-show, whose nights would otherwise be billed twice.
+ */
+export const awaitsCreditNote = ({ status, rebookedAs, invoiceId }) =>
+  (status === 'cancelled' || Boolean(rebookedAs)) && Boolean(invoiceId);
 
 /**
  * Where a document stands today: `creditNote`, `credited`, `paid` or `due`, and for `due` how much.

@@ -36,7 +36,8 @@ export async function changeStatus(ledger, id, input, options = {}) {
   const moved = change.status === saved.status ? saved : await move(ledger, saved, change, options);
 
   const { by = BY_OWNER, creditNote } = options;
-  if (!awaitsCreditNote(moved) || by.kind !== 'owner' || creditNote === 'later') return moved;
+  const confirmsCredit = status === 'cancelled' && by.kind === 'owner' && creditNote !== 'later';
+  if (!confirmsCredit || !awaitsCreditNote(moved)) return moved;
   await creditInvoice(ledger, moved.invoiceId);
   return ledger.get('reservations', id);
 }

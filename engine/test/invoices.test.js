@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
-import { changeStatus, channelStay, storeReservation } from '../index.js';
+import { changeStatus, channelStay, rebook, storeReservation } from '../index.js';
 import { draftInvoice, needsSellerDetails } from '../invoices/draft.js';
 import { correctInvoice, creditInvoice, issueInvoice } from '../invoices/issue.js';
 import { nextNumber, ownerAfterNumber } from '../invoices/numbering.js';
-import { isOutdated, standingOf } from '../invoices/standing.js';
+import { awaitsCreditNote, isOutdated, standingOf } from '../invoices/standing.js';
 import { openBooks } from './support/books.js';
 
 const SELLER = { businessName: 'Apartments Mare', taxId: 'HR123', invoicePrefix: 'AP' };
@@ -206,4 +206,15 @@ test('a correction follows the stay and keeps the buyer; a refused one credits n
   assert.deepEqual(books.get('invoices', invoice.id), invoice);
   assert.deepEqual(standingOf(invoice, current()), { state: 'credited' });
   assert.deepEqual(standingOf(next, current()), { state: 'due', due: '20.00' });
+});
+
+test("a no-show's invoice stands, until rebooking asks for its credit note", async () => {
+  const books = await openShop();
+  const { id } = await books.book('2027-01-02', '2027-01-04');
+  const invoice = await books.run(issueInvoice, { reservationId: id });
+  assert.equal(awaitsCreditNote(await books.run(changeStatus, id, { status: 'noShow' })), false);
+  await books.run(rebook, id, { checkIn: '2027-02-02', checkOut: '2027-02-04' });
+  assert.equal(awaitsCreditNote(books.get('reservations', id)), true);
+  await books.run(creditInvoice, invoice.id);
+  assert.equal(awaitsCreditNote(books.get('reservations', id)), false);
 });

@@ -9,6 +9,7 @@ import {
   SYNCED_TYPES,
   touching,
 } from '@rentals/engine';
+import { awaitsCreditNote } from '@rentals/engine/invoices/standing.js';
 
 const NONE = [];
 const EVERY = 'every';
@@ -19,8 +20,7 @@ const DAYS_OPEN = 60;
 /** Stays that ended before this day are history, unless something about them is unsettled. */
 export const openSince = (now) => addDays(now.slice(0, 10), -DAYS_OPEN);
 
-export const isUnsettled = ({ status, invoiceId }) =>
-  status === 'checkedIn' || (status === 'cancelled' && Boolean(invoiceId));
+export const isUnsettled = (stay) => stay.status === 'checkedIn' || awaitsCreditNote(stay);
 
 export const monthOf = (date) => date.slice(0, 7);
 
