@@ -36,7 +36,8 @@ export async function changeStatus(ledger, id, input, options = {}) {
   const moved = change.status === saved.status ? saved : await move(ledger, saved, change, options);
 
   const { by = BY_OWNER, creditNote } = options;
-  const confirmsCredit = status === 'cancelled' && by.kind === 'owner' && creditNote !== 'later';
+  const confirmsCredit =
+    moved.status === 'cancelled' && by.kind === 'owner' && creditNote !== 'later';
   if (!confirmsCredit || !awaitsCreditNote(moved)) return moved;
   await creditInvoice(ledger, moved.invoiceId);
   return ledger.get('reservations', id);
