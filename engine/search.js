@@ -30,6 +30,12 @@ function spellingsOf(text) {
   return [...new Set([plain(lower), plain(swap(lower, SPELLED_OUT))])];
 }
 
+/** A document's name, in the host's spelling if that is the same name: DURDEVIC stays Đurđević. */
+export const nameAsTyped = (scanned, typed) =>
+  typed && spellingsOf(typed.replaceAll('-', ' ')).includes(scanned.toLowerCase())
+    ? typed
+    : scanned;
+
 /** A scanned passport says MUELLER, and the host looks for Muller. */
 const contracted = (text) => text.replace(/([aou])e|(d)j/g, '$1$2');
 

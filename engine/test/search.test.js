@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 
 import { addDays } from '../dates.js';
-import { filterStays, inListOrder, searchStays } from '../search.js';
+import { nameAsTyped, filterStays, inListOrder, searchStays } from '../search.js';
 
 const stayOf = (firstName, lastName, phone = '') => ({ leadGuest: { firstName, lastName, phone } });
 const finds = (stay, query) => searchStays([stay], query).length === 1;
@@ -80,4 +80,11 @@ test('lists current and coming stays soonest first, then ended ones latest first
     inListOrder(stays, today).map((stay) => stay.start),
     [-3, 0, 5, 5, -4, -9, -20],
   );
+});
+
+test("a scan keeps the host's spelling of the same name, and replaces any other", () => {
+  assert.equal(nameAsTyped('DURDEVIC', 'Đurđević'), 'Đurđević');
+  assert.equal(nameAsTyped('MUELLER WEISS', 'Müller-Weiß'), 'Müller-Weiß');
+  assert.equal(nameAsTyped('VAN DER OSKEL', 'Oskel'), 'VAN DER OSKEL');
+  assert.equal(nameAsTyped('ANA', undefined), 'ANA');
 });

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { fullName, guestSchema } from '@rentals/engine';
 import { isSameDocument } from '@rentals/engine/operations/guests.js';
+import { nameAsTyped } from '@rentals/engine/search.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as newId } from 'uuid';
@@ -42,9 +43,19 @@ export function Review({ reservationId, subtitle, result, problem, onRead, onNex
   const { id, scannedAt, known, lead, isFirst } = opened;
   // Whoever is typed in while the camera works is most likely a child.
   const isLead = Boolean(lead && isFirst && (result || problem));
+  const names = ['firstName', 'lastName'].map((name) => [
+    name,
+    result ? nameAsTyped(result[name] ?? '', (known || lead)?.[name]) : '',
+  ]);
   const form = useSchemaForm({
     schema: guestSchema,
-    defaultValues: { ...guestValues(result), reservationId, isLead, scannedAt },
+    defaultValues: {
+      ...guestValues(result),
+      ...Object.fromEntries(names),
+      reservationId,
+      isLead,
+      scannedAt,
+    },
   });
   const { isDirty, dirtyFields, isSubmitting } = form.formState;
 
