@@ -1,3 +1,5 @@
+import mongoose from 'mongoose';
+
 import { Refusal, SYNCED_TYPES } from '#engine';
 import { Record, toDocument, toRecord } from '../models/Record.js';
 
@@ -65,6 +67,9 @@ export function recordSource(ownerId, session) {
             };
       });
       await records.bulkWrite(commands, { session, ignoreUndefined: true }).catch((error) => {
+        // The driver's wrapper hides a lost connection, after which the transaction should run again.
+        if (error.errorResponse instanceof mongoose.mongo.MongoNetworkError)
+          throw error.errorResponse;
         // The id belongs to another owner, or to a record of another type.
         const isTakenId = error.code === DUPLICATE_KEY && error.message.includes('index: _id_');
         throw isTakenId ? new Refusal('notFound', { field: 'id' }) : error;
