@@ -1,5 +1,5 @@
 import { todayAt } from '../catalog.js';
-import { occupantsReadOnce, withShortcuts } from '../ledger/nested.js';
+import { occupantsReadOnce, spansOf, withShortcuts } from '../ledger/nested.js';
 import { derivedId, isSame } from '../operations/lookUp.js';
 import { applyChanges } from './applyChanges.js';
 import { unitOf } from './bookingFields.js';
@@ -9,8 +9,8 @@ import { reconcileMessages, UNKNOWN_BOOKING } from './reconcileMessages.js';
 
 /** Reads the nights of all `changes` at once, not stay by stay. */
 function apply(ledger, channel, changes, options) {
-  const stays = changes.map(({ stay }) => ({ ...stay, unitId: unitOf(channel, stay) }));
-  return withShortcuts(ledger, { occupants: occupantsReadOnce(ledger, stays) }, (inner) =>
+  const spans = spansOf(changes.map(({ stay }) => ({ ...stay, unitId: unitOf(channel, stay) })));
+  return withShortcuts(ledger, { occupants: occupantsReadOnce(ledger, spans) }, (inner) =>
     applyChanges(inner, channel, changes, options),
   );
 }
@@ -40,6 +40,9 @@ export async function applyCalendar(ledger, channel, calendar) {
   };
 }
 
+/** The id of the record that holds what a channel has said about one booking. */
+export const bookingStateId = (channel, ref) => derivedId(channel.id, 'booking', ref);
+
 /**
  * Applies a channel's messages, as `applyCalendar` does a feed. Also gives the `faults` of bookings
  * that were left out, and the messages that are `settled` and may be acknowledged.
@@ -48,22 +51,20 @@ export async function applyMessages(ledger, channel, messages) {
   const byRef = new Map();
   for (const message of messages)
     byRef.set(message.ref, [...(byRef.get(message.ref) ?? []), message]);
-  const idOf = (ref) => derivedId(channel.id, 'booking', ref);
-  const stored = [];
-  for (const ref of byRef.keys()) stored.push(await ledger.get('channel-states', idOf(ref)));
   const context = { unitCodes: channel.unitCodes, newId: ledger.newId };
-  const results = [...byRef].map(([ref, own], index) => {
-    const before = stored[index]?.known ?? UNKNOWN_BOOKING;
-    return { ref, own, before, ...reconcileMessages(before, own, context) };
-  });
+  const results = [];
+  for (const [ref, own] of byRef) {
+    const id = bookingStateId(channel, ref);
+    const before = (await ledger.get('channel-states', id))?.known ?? UNKNOWN_BOOKING;
+    results.push({ id, own, before, ...reconcileMessages(before, own, context) });
+  }
   const applied = await apply(
     ledger,
     channel,
     results.flatMap(({ changes }) => changes),
   );
-  for (const { ref, before, known } of results) {
-    if (!isSame(before, known))
-      ledger.put('channel-states', { id: idOf(ref), channelId: channel.id, known });
+  for (const { id, before, known } of results) {
+    if (!isSame(before, known)) ledger.put('channel-states', { id, channelId: channel.id, known });
   }
   return {
     notices: [...applied.notices, ...results.flatMap(({ notices }) => notices)],

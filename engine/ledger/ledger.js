@@ -1,11 +1,15 @@
 import { applyToCatalog, CATALOG_TYPES, catalogRecords, findById } from '../catalog.js';
 import { sharesNights } from '../overlap.js';
 
-export const matching = (filter) => (record) =>
-  Object.entries(filter).every(([path, wanted]) => {
+export function matching(filter) {
+  const tests = Object.entries(filter).map(([path, wanted]) => {
     const [field, inner] = path.split('.');
-    return inner ? record[field]?.some((item) => item[inner] === wanted) : record[field] === wanted;
+    return inner
+      ? (record) => record[field]?.some((item) => item[inner] === wanted)
+      : (record) => record[field] === wanted;
   });
+  return (record) => tests.every((test) => test(record));
+}
 
 export const touching = (range) => (record) =>
   (!range.unitId || record.unitId === range.unitId) && sharesNights(record, range);
@@ -19,7 +23,7 @@ export const touching = (range) => (record) =>
  * exact values; `'extras.extraId'` looks inside a list. A range without `unitId` means all units.
  */
 export function createLedger({ source, catalog, now, newId, revision }) {
-  let written = new Map();
+  const written = new Map();
   const writtenOf = (type) => written.get(type) ?? new Map();
 
   function withWrites(type, stored, belongs) {
@@ -82,19 +86,6 @@ export function createLedger({ source, catalog, now, newId, revision }) {
 
     remove(type, id) {
       hold(type, { id, deleted: true, ...(revision && { revision }) });
-    },
-
-    /** Runs one of several operations; if it throws, its writes are dropped and the others stand. */
-    async attempt(operation) {
-      const catalogBefore = ledger.catalog;
-      const before = new Map([...written].map(([type, records]) => [type, new Map(records)]));
-      try {
-        return await operation();
-      } catch (error) {
-        ledger.catalog = catalogBefore;
-        written = before;
-        throw error;
-      }
     },
 
     changes: () =>

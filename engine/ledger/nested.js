@@ -14,8 +14,11 @@ export async function withShortcuts(ledger, shortcuts, work) {
   return result;
 }
 
-/** An `occupants` shortcut that reads each unit once, over all the nights that `stays` have in it. */
-export function occupantsReadOnce(ledger, stays) {
+/** Runs one of several operations. If it throws, its writes are dropped and the others' stand. */
+export const allOrNothing = (ledger, work) => withShortcuts(ledger, {}, work);
+
+/** For each unit, the range that holds all the nights that `stays` have in it. */
+export function spansOf(stays) {
   const spans = new Map();
   for (const { unitId, checkIn, checkOut } of stays) {
     const span = spans.get(unitId) ?? { unitId, checkIn, checkOut };
@@ -23,12 +26,17 @@ export function occupantsReadOnce(ledger, stays) {
     if (checkOut > span.checkOut) span.checkOut = checkOut;
     spans.set(unitId, span);
   }
+  return spans;
+}
+
+/** An `occupants` shortcut that reads each of `spans` once, and answers from that what lies inside. */
+export function occupantsReadOnce(ledger, spans, readSpan = ledger.occupants) {
   const read = new Map();
   return async (range) => {
     const span = spans.get(range.unitId);
     const isInside = span && span.checkIn <= range.checkIn && range.checkOut <= span.checkOut;
     if (!isInside) return ledger.occupants(range);
-    if (!read.has(span)) read.set(span, await ledger.occupants(span));
+    if (!read.has(span)) read.set(span, await readSpan(span));
     const within = (records) => records.filter(touching(range));
     return {
       reservations: within(read.get(span).reservations),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { allOrNothing } from '../ledger/nested.js';
 import { derivedId } from '../operations/lookUp.js';
 import { Refusal } from '../refusal.js';
 import { parse } from '../schemas/parse.js';
@@ -44,7 +45,7 @@ async function replayOne(ledger, change) {
   const id = receiptId(ledger, change);
   const receipt = await ledger.get('receipts', id);
   if (receipt) return receipt.result;
-  const result = await outcomeOf(() => ledger.attempt(() => applyChange(ledger, change)));
+  const result = await outcomeOf(() => allOrNothing(ledger, (own) => applyChange(own, change)));
   // A device that never hears of a live refusal queues the change, and it is then judged as such.
   if (!change.live || result.outcome !== 'refused') ledger.put('receipts', { id, result });
   return result;

@@ -1,10 +1,12 @@
 import { setTimeout as pause } from 'node:timers/promises';
 
 import { Refusal, timeZoneOf, todayAt } from '#engine';
-import { applyCalendar, applyMessages } from '#engine/channels/applyPoll.js';
+import { applyCalendar, applyMessages, bookingStateId } from '#engine/channels/applyPoll.js';
 import { afterPoll } from '#engine/channels/health.js';
+import { withShortcuts } from '#engine/ledger/nested.js';
 import { logger } from '../../logger.js';
 import { ChannelLink } from '../../models/ChannelLink.js';
+import { knowingRecords } from '../readAhead.js';
 import { alpineBitsClient } from './alpinebits/client.js';
 import { sendAvailability } from './availability.js';
 import { exportUrlOf } from './calendarExport.js';
@@ -56,12 +58,20 @@ async function pollCalendar(link, { channel, ledger: { catalog, now } }) {
   });
 }
 
+/** Reads what is known of all the messages' bookings in one query. */
+async function applyAtOnce(ledger, channel, messages) {
+  const ids = messages.map(({ ref }) => bookingStateId(channel, ref));
+  return withShortcuts(ledger, await knowingRecords(ledger, ids), (inner) =>
+    applyMessages(inner, channel, messages),
+  );
+}
+
 async function pollMessages(link, { channel }) {
   const client = alpineBitsClient(channel, secretsOf(link));
   const form = await client.shakeHands();
   const messages = await client.read();
   const outcome = await commit(link, async (ledger, saved) => {
-    const { notices, ...applied } = await applyMessages(ledger, saved, messages);
+    const { notices, ...applied } = await applyAtOnce(ledger, saved, messages);
     const oneWay = form ? [] : [{ level: 'warning', code: 'availabilityRefused' }];
     await updateLeased(link, { availabilityForm: form });
     return {
