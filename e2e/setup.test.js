@@ -145,7 +145,7 @@ test('photos are added and removed, and saving the unit keeps them', async (t) =
   assert.deepEqual([unit.name, unit.photos], ['Olive Loft', [second]]);
 });
 
-test("a refused setting stays typed, and the browser's Back asks before losing it", async (t) => {
+test('a refused setting stays typed, and Back or a reload asks before losing it', async (t) => {
   const host = await app.newHost();
   await host.book('2031-07-03', '2031-07-06');
   const page = await app.open(t, { host, path: '/settings' });
@@ -154,6 +154,10 @@ test("a refused setting stays typed, and the browser's Back asks before losing i
   await select(page, 'Currency', 'AED');
   await press(page, 'Save');
   await sees(page, 'The currency cannot change once a reservation has a price.');
+
+  const asked = page.waitForEvent('dialog');
+  await page.evaluate(() => void setTimeout(() => globalThis.location.reload()));
+  await (await asked).dismiss();
 
   await page.goBack();
   await press(page, 'Keep editing');

@@ -54,6 +54,33 @@ test('saving again after a lost answer makes one extra, not two', async () => {
   expect(await host.find('extras')).toMatchObject([{ name: 'Cleaning', price: '40.00' }]);
 });
 
+test("an edit keeps another device's change to a different field", async () => {
+  const host = await openApp();
+  await renderScreen(UnitScreen, { id: host.unit.id });
+  await type('Unit name', 'Olive Loft');
+  await host.save('units', { id: host.unit.id, basePrice: 135 });
+  await press('Save');
+
+  await backAtTheStart();
+  expect(await host.find('units')).toMatchObject([{ name: 'Olive Loft', basePrice: '135.00' }]);
+});
+
+test('a change that is taken back after a lost answer is taken back on the server too', async () => {
+  const host = await openApp();
+  await renderScreen(UnitScreen, { id: host.unit.id });
+  await type('Unit name', 'Fig');
+  host.api.set({ loseReplies: true });
+  await press('Save');
+  await screen.findByText(/Needs connection/);
+  expect(await host.find('units')).toMatchObject([{ name: 'Fig' }]);
+
+  await host.set({ loseReplies: false });
+  await type('Unit name', 'Olive');
+  await press('Save');
+  await backAtTheStart();
+  expect(await host.find('units')).toMatchObject([{ name: 'Olive' }]);
+});
+
 test('a unit that a reservation uses is switched off instead of deleted', async () => {
   const host = await openApp();
   await host.book('2027-02-01', '2027-02-03');

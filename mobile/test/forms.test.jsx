@@ -1,5 +1,5 @@
 import { Refusal, seasonSchema } from '@rentals/engine';
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import {
@@ -10,6 +10,7 @@ import {
   TextField,
   useSchemaForm,
 } from '../src/components/index.js';
+import { i18n } from '../src/i18n/index.js';
 import { press, renderScreen, type } from './support/render';
 
 function openForm(save, given) {
@@ -45,6 +46,22 @@ test('a bad value is named beside its field, and a typed one is saved in its sto
   await press('Save');
   expect(save).toHaveBeenCalledWith(expect.objectContaining({ pricePerNight: '80.50' }));
   expect(screen.getByText('The screen before')).toBeOnTheScreen();
+});
+
+test('in German a stored amount shows with a comma, and typing is left as it is', async () => {
+  await i18n.changeLanguage('de');
+  try {
+    const save = jest.fn();
+    await openForm(save, { pricePerNight: '1280.50' });
+    expect(screen.getByLabelText('Price')).toHaveDisplayValue('1280,50');
+    await type('Price', '1.280');
+    expect(screen.getByLabelText('Price')).toHaveDisplayValue('1.280');
+    await type('Price', '1.280,75');
+    await press('Speichern');
+    expect(save).toHaveBeenCalledWith(expect.objectContaining({ pricePerNight: '1280.75' }));
+  } finally {
+    await act(() => i18n.changeLanguage('en'));
+  }
 });
 
 test('a problem with a field that is not on the screen appears above the button', async () => {

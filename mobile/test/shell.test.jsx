@@ -1,5 +1,6 @@
 import { Refusal, saveRecord } from '@rentals/engine';
 import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { i18n } from '../src/i18n/index.js';
 import { Shell } from '../src/navigation/Shell';
@@ -39,6 +40,26 @@ test('onboarding keeps its last step open until the unit is saved', async () => 
   expect(await host.find('properties')).toMatchObject([{ timezone: 'Europe/Zagreb' }]);
   expect(await host.find('units')).toMatchObject([{ name: 'Olive', basePrice: '80.00' }]);
   expect(await host.find('owner')).toMatchObject([{ country: 'HR', mustReportInvoices: true }]);
+});
+
+test("Android's Back goes one step back in onboarding", async () => {
+  const listeners = new Set();
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_event, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  });
+  const pressBack = () => act(async () => [...listeners].reverse().some((listener) => listener()));
+  await openApp({ furnished: false });
+  await renderShell();
+  await screen.findByText('Your business');
+  await type('Business name', 'Apartmani Perić');
+  await pick('radio', 'No');
+  await press('Continue');
+  await screen.findByText('Your first property');
+
+  expect(await pressBack()).toBe(true);
+  expect(screen.getByLabelText('Business name')).toHaveDisplayValue('Apartmani Perić');
+  expect(await pressBack()).toBe(false);
 });
 
 test('a settings form saves its own fields, and the language changes at once', async () => {

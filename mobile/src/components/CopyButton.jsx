@@ -5,7 +5,7 @@ import { toast } from '../services/prompts.js';
 import { Button } from './Button';
 
 export function CopyButton({ text, ...button }) {
-  const { t } = useTranslation('auth');
+  const { t } = useTranslation();
 
   async function copy() {
     if (await setStringAsync(text)) toast(t('copied'));

@@ -3,16 +3,28 @@ import { Row, Stack } from './layout';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
+// Where `trailing` would leave the text less than this, it goes below it.
+const NARROWEST_TEXT = 130;
+
 /** `trailing` is shown inside the pressable part; a button of its own goes in `action`. */
 export function ListRow({ title, subtitle, icon, tone, leading, trailing, action, onPress }) {
+  const texts = (
+    <Stack flexGrow={1} flexShrink={1} flexBasis={NARROWEST_TEXT} gap={2}>
+      <Text variant="strong">{title}</Text>
+      {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+    </Stack>
+  );
   const content = (
     <Row gap={12} minHeight={64} paddingVertical={10} paddingLeft={16} paddingRight={12}>
       {leading ?? (icon && <IconChip name={icon} tone={tone} />)}
-      <Stack flex={1} gap={2}>
-        <Text variant="strong">{title}</Text>
-        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
-      </Stack>
-      {trailing}
+      {trailing ? (
+        <Row flex={1} flexWrap="wrap" columnGap={12} rowGap={4}>
+          {texts}
+          {trailing}
+        </Row>
+      ) : (
+        texts
+      )}
       {onPress && !action && <Icon name="chevron-right" color="ink-soft" />}
     </Row>
   );

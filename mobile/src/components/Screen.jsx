@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useBackButton } from '../hooks/useBackButton.js';
 import { sizes, useColors } from '../theme/index.js';
 import { IconButton } from './Button';
 import { FormScroll } from './FormScroll';
@@ -76,8 +77,11 @@ export function Screen({
   const goBack = onBack ?? (canLeave ? () => navigation.goBack() : undefined);
   const hasTitleBar = Boolean(heading.title || goBack);
 
+  useBackButton(onBack);
+
   return (
     <KeyboardAvoidingView
+      role="main"
       behavior="padding"
       style={{ flex: 1, paddingTop: top, backgroundColor: colors.page }}>
       {hasTitleBar && <TitleBar {...heading} onBack={goBack} />}

@@ -2,6 +2,7 @@ import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, useWindowDimensions } from 'react-native';
 
+import { useClosingGuard } from '../hooks/useLeaveGuard.js';
 import { corners, sizes, useColors } from '../theme/index.js';
 import { IconButton } from './Button';
 import { FormScroll } from './FormScroll';
@@ -15,6 +16,7 @@ function ShownSheet({ open, onGone, title, scroll = true, unsaved, footer, child
   const { height } = useWindowDimensions();
   const [dismissed, setDismissed] = useState(false);
 
+  useClosingGuard(unsaved);
   useLayoutEffect(() => void Keyboard.dismiss(), []);
 
   return (

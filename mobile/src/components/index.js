@@ -6,6 +6,7 @@ export { choose, confirm, toast } from '../services/prompts.js';
 export { Button, IconButton } from './Button';
 export { Card, Hero, RowCard, Section } from './Card';
 export { Chip, ChipRow } from './Chip';
+export { CopyButton } from './CopyButton';
 export { DateInput } from './form/DateInput';
 export { FieldError, FieldFrame, FieldRow } from './form/FieldFrame';
 export {
@@ -21,7 +22,6 @@ export { Input, SearchBox } from './form/Input';
 export { Select } from './form/Select';
 export { Stepper } from './form/Stepper';
 export { FormProblem, SubmitButton } from './form/SubmitButton';
-export { Toggle } from './form/Toggle';
 export { Icon, IconChip } from './Icon';
 export { Divider, Row, Stack } from './layout';
 export { FactRow, ListRow } from './ListRow';

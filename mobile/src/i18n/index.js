@@ -9,7 +9,7 @@ import * as de from '../locales/de/index.js';
 import * as en from '../locales/en/index.js';
 import * as hr from '../locales/hr/index.js';
 
-export const languageNames = { en: 'English', de: 'Deutsch', hr: 'Hrvatski' };
+const languageNames = { en: 'English', de: 'Deutsch', hr: 'Hrvatski' };
 
 export const languageOptions = Object.entries(languageNames).map(([value, label]) => ({
   value,

@@ -10,7 +10,7 @@ import { TabBar, tabIcons } from './TabBar';
 const Pages = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
 
-const tabNames = Object.keys(tabIcons).filter((name) => name in routes);
+const tabNames = Object.keys(tabIcons);
 const pageNames = (stage) =>
   Object.keys(routes).filter(
     (name) => !(name in tabIcons) && (routes[name].stage ?? 'app') === stage,
@@ -44,20 +44,17 @@ function addressesOf(stage) {
 }
 
 /** The screens of one `stage`: `signedOut`, `onboarding` or `app`. */
-export function Navigation({ stage, ...container }) {
+export function Navigation({ stage }) {
   const colors = useColors();
-  const hasTabs = stage === 'app' && tabNames.length > 0;
-  if (!hasTabs && pageNames(stage).length === 0) return null;
 
   return (
     <NavigationContainer
       key={stage}
       linking={addressesOf(stage)}
       documentTitle={{ enabled: false }}
-      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } }}
-      {...container}>
+      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } }}>
       <Pages.Navigator screenLayout={guardScreen} screenOptions={{ headerShown: false }}>
-        {hasTabs && <Pages.Screen name="Tabs" component={TabPages} />}
+        {stage === 'app' && <Pages.Screen name="Tabs" component={TabPages} />}
         {pageNames(stage).map((name) => (
           <Pages.Screen key={name} name={name} component={routes[name].screen} />
         ))}

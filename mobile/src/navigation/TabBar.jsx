@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Icon, Row, Tappable, Text } from '../components/index.js';
 import { corners, lifts, sizes } from '../theme/index.js';
@@ -11,8 +12,12 @@ export const tabIcons = {
   Settings: 'cog-outline',
 };
 
+// On the narrowest phones five German labels leave no room between them at the usual size.
+const NARROW = 360;
+
 export function TabBar({ state, navigation, insets }) {
   const { t } = useTranslation();
+  const isNarrow = useWindowDimensions().width < NARROW;
 
   function open(route) {
     const press = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -45,7 +50,7 @@ export function TabBar({ state, navigation, insets }) {
         maxWidth={480}
         height={sizes.tabBar}
         alignItems="stretch"
-        paddingHorizontal={4}
+        paddingHorizontal={6}
         borderRadius={corners.card + 2}
         backgroundColor="hero"
         boxShadow={lifts.floating}>
@@ -74,7 +79,8 @@ export function TabBar({ state, navigation, insets }) {
               <Text
                 variant="tiny"
                 color={current ? 'on-hero' : 'on-hero-soft'}
-                allowFontScaling={false}>
+                allowFontScaling={false}
+                style={isNarrow && { fontSize: 10, letterSpacing: -0.1 }}>
                 {t(`tabs.${route.name}`)}
               </Text>
             </Tappable>

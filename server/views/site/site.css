@@ -54,29 +54,40 @@ form,
   display: grid;
   gap: 16px;
 }
+h1,
+h2,
+h3,
+dt {
+  hyphens: auto;
+  hyphenate-limit-chars: 14;
+}
 h1 {
-  font-size: 28px;
+  font-size: clamp(22px, 7vw, 32px);
   line-height: 1.15;
 }
 h2 {
-  font-size: 20px;
+  font-size: clamp(18px, 5vw, 20px);
+  line-height: 1.3;
 }
 h3 {
-  font-size: 18px;
+  font-size: 17px;
 }
 header,
 .title {
   padding: 0 4px;
 }
 .home {
-  display: inline-block;
-  padding: 10px 0;
+  display: block;
+  padding: 11px 0;
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
   color: var(--link);
   font-weight: 600;
   text-decoration: none;
 }
 .hero {
-  padding: 40px 24px 32px;
+  padding: 36px 20px 28px;
   border-radius: 24px;
   background: var(--hero);
   color: #fff;
@@ -141,13 +152,25 @@ header,
 .offer {
   flex-wrap: wrap;
 }
+.offer p {
+  flex-grow: 99;
+}
 .offer button {
-  flex: none;
+  flex: 1 0 auto;
 }
 .fields {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(140px, 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(max(140px, 40%), 1fr));
   gap: 16px 12px;
+}
+.party {
+  display: grid;
+  grid-column: 1 / -1;
+  grid-template-columns: 1fr 1fr;
+  gap: 12px;
+}
+#offers {
+  scroll-margin-top: 96px;
 }
 label {
   display: grid;
@@ -186,7 +209,7 @@ textarea {
 }
 .extra [type='checkbox'] {
   width: 28px;
-  margin: 0 24px;
+  margin-right: 8px;
   accent-color: var(--hero);
 }
 button {
@@ -207,12 +230,15 @@ button:active {
 }
 dl {
   display: grid;
-  grid-template-columns: 1fr auto;
-  gap: 6px 0;
+  gap: 6px;
+}
+dl div {
+  display: flex;
+  justify-content: space-between;
+  gap: 12px;
 }
 dd {
-  padding-left: 16px;
-  text-align: right;
+  flex: none;
   font-variant-numeric: tabular-nums;
 }
 .total {

@@ -4,8 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
 import { offerTwoStep, turnOnTwoStep } from '../../store/authActions.js';
-import { CopyButton } from '../CopyButton';
-import { Button, Card, Notice, SubmitButton, Text, toast, useSchemaForm } from '../index.js';
+import {
+  Button,
+  Card,
+  CopyButton,
+  Notice,
+  SubmitButton,
+  Text,
+  toast,
+  useSchemaForm,
+} from '../index.js';
 import { CodeField, PasswordField } from './credentialFields';
 
 const spelledOut = { textAlign: 'center', letterSpacing: 1, fontVariant: ['tabular-nums'] };

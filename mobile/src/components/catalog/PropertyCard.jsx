@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, Icon, Pill, Row, Stack, Tappable, Text } from '../index.js';
+import { Card, Pill, Row, Stack, Tappable, Text } from '../index.js';
 import { UnitPhoto } from './UnitPhoto';
 
 export function PropertyCard({ property, units, onPress }) {
@@ -10,7 +10,7 @@ export function PropertyCard({ property, units, onPress }) {
   return (
     <Tappable onPress={onPress}>
       <Card flexDirection="row" alignItems="center" gap={12} padding={12}>
-        <UnitPhoto id={cover} icon="home-city-outline" width={84} />
+        <UnitPhoto id={cover} icon="home-city-outline" width={72} />
         <Stack flex={1} gap={2}>
           <Text variant="heading" role={undefined} numberOfLines={2}>
             {property.name}
@@ -29,7 +29,6 @@ export function PropertyCard({ property, units, onPress }) {
             {beds > 0 && <Pill tone="warm" label={t('property.sleeps', { beds })} />}
           </Row>
         </Stack>
-        <Icon name="chevron-right" color="ink-soft" />
       </Card>
     </Tappable>
   );

@@ -38,8 +38,8 @@ export function Seasons({ form }) {
           {seasons.map((season, index) => (
             <ListRow
               key={index}
-              title={line(season.name, format.range(season.from, season.to))}
-              subtitle={pricesText(t, season)}
+              title={format.range(season.from, season.to)}
+              subtitle={line(season.name, pricesText(t, season))}
               onPress={() => setEditing(index)}
             />
           ))}

@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as newId } from 'uuid';
 
-import { actions } from '../../store/index.js';
+import { useChanges } from '../../hooks/useChanges.js';
+import { actions, useRecord } from '../../store/index.js';
 import { confirm, toast, useSchemaForm } from '../index.js';
 
 /** A record's fields as a form holds them: those that `blank` names, and typed ones as text. */
@@ -24,9 +25,12 @@ export function useRecordForm({ type, record, schema, blank, afterSave, afterDel
   const navigation = useNavigation();
   const [id] = useState(() => record?.id ?? newId());
   const form = useSchemaForm({ schema, defaultValues: formValues(blank, record) });
+  const changesIn = useChanges(record);
+  // A record that another device has deleted meanwhile is made again, which takes every field.
+  const isStored = Boolean(useRecord(type, id));
 
   async function save(values) {
-    await actions.save(type, { ...values, id });
+    await actions.save(type, { ...(isStored ? changesIn(values) : values), id });
     toast(t('common:saved'));
     if (afterSave) afterSave(id);
     else navigation.goBack();

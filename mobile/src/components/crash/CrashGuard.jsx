@@ -6,7 +6,7 @@ import { reportCrash } from '../../services/crashReports.js';
 import { Button, EmptyState, Stack } from '../index.js';
 
 function CrashNotice({ onRetry }) {
-  const { t } = useTranslation('auth');
+  const { t } = useTranslation();
   const navigation = useContext(NavigationContext);
   return (
     <Stack role="alert" flex={1} justifyContent="center" backgroundColor="page">
@@ -15,7 +15,7 @@ function CrashNotice({ onRetry }) {
           {navigation?.canGoBack() && (
             <Button label={t('crash.back')} onPress={() => navigation.goBack()} />
           )}
-          <Button variant="soft" icon="refresh" label={t('common:retry')} onPress={onRetry} />
+          <Button variant="soft" icon="refresh" label={t('retry')} onPress={onRetry} />
         </Stack>
       </EmptyState>
     </Stack>

@@ -63,7 +63,7 @@ export function PickerBox({ label, text, placeholder, icon, error, ...rest }) {
   const box = useBoxStyle({ error });
   return (
     <Tappable
-      label={text ? `${label}: ${text}` : label}
+      label={`${label}: ${text || placeholder}`}
       style={[box, { gap: 4, paddingLeft: 14, paddingRight: 10, paddingVertical: 6 }]}
       {...rest}>
       <Text color={text ? 'ink' : 'ink-soft'} numberOfLines={2} style={{ flex: 1 }}>

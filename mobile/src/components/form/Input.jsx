@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
+import { useFormat } from '../../hooks/useFormat.js';
 import { sizes, typeface, useColors } from '../../theme/index.js';
 import { IconButton } from '../Button';
 import { Icon } from '../Icon';
@@ -32,7 +33,7 @@ const keyboards = {
 
 const heights = { multiline: 96, address: 72 };
 
-export function Input({ label, variant = 'text', value, onChange, onBlur, ...rest }) {
+function TextBox({ label, variant = 'text', value, onChange, onBlur, ...rest }) {
   const { error, icon, suffix, trailing, disabled, ...inputProps } = rest;
   const { t } = useTranslation();
   const colors = useColors();
@@ -89,6 +90,32 @@ export function Input({ label, variant = 'text', value, onChange, onBlur, ...res
       {trailing}
     </View>
   );
+}
+
+const STORED_DECIMAL = /^-?\d+\.\d+$/;
+
+/** Shows a stored '80.50' with the language's decimal mark. What is typed stays as it was typed. */
+function DecimalBox({ value, onChange, ...rest }) {
+  const mark = useFormat().number(0.5)[1];
+  const [typed, setTyped] = useState(null);
+  const isStored = value !== typed && STORED_DECIMAL.test(value);
+
+  function change(text) {
+    setTyped(text);
+    onChange(text);
+  }
+
+  return (
+    <TextBox
+      {...rest}
+      value={isStored ? String(value).replace('.', mark) : value}
+      onChange={change}
+    />
+  );
+}
+
+export function Input(props) {
+  return props.variant === 'decimal' ? <DecimalBox {...props} /> : <TextBox {...props} />;
 }
 
 export function SearchBox({ label, value, onChange }) {

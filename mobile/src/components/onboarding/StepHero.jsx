@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
+import { useBackButton } from '../../hooks/useBackButton.js';
 import { corners } from '../../theme/index.js';
 import { Hero, IconButton, Row, Stack } from '../index.js';
 
 export function StepHero({ steps, step, onBack }) {
   const { t } = useTranslation('onboarding');
   const position = steps.indexOf(step);
+  useBackButton(onBack);
   return (
     <Hero
       overline={t('step', { number: position + 1, total: steps.length })}

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { CopyButton } from '../CopyButton';
-import { Row, Stack, Text } from '../index.js';
+import { CopyButton, Row, Stack, Text } from '../index.js';
 
 export function EngineLinks({ url }) {
   const { t } = useTranslation('website');

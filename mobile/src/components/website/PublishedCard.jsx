@@ -1,8 +1,7 @@
 import { openBrowserAsync } from 'expo-web-browser';
 import { useTranslation } from 'react-i18next';
 
-import { CopyButton } from '../CopyButton';
-import { Button, Card, Row, Stack, Text } from '../index.js';
+import { Button, Card, CopyButton, Row, Stack, Text } from '../index.js';
 
 export function PublishedCard({ url }) {
   const { t } = useTranslation('website');

@@ -9,7 +9,7 @@ import { EngineLinks } from './EngineLinks';
 
 const LONG_TEXTS = ['intro', 'about', 'contact', 'terms'];
 
-export function WebsiteFields({ form, engineUrl }) {
+export function WebsiteFields({ form, engineSaved, engineUrl }) {
   const { t } = useTranslation('website');
   const { units, properties } = useCatalog();
   const engineOn = useWatch({ control: form.control, name: 'engineOn' });
@@ -54,9 +54,9 @@ export function WebsiteFields({ form, engineUrl }) {
             form={form}
             name="engineOn"
             label={t('engine.switch')}
-            hint={engineOn && !engineUrl ? t('engine.saveFirst') : undefined}
+            hint={engineOn && !engineSaved ? t('engine.saveFirst') : undefined}
           />
-          {engineOn && engineUrl ? <EngineLinks url={engineUrl} /> : null}
+          {engineOn && engineSaved && engineUrl ? <EngineLinks url={engineUrl} /> : null}
           {engineOn && (
             <TextField
               form={form}

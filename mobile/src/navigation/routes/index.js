@@ -7,7 +7,6 @@ import { onboardingRoutes } from './onboarding.js';
 import { reservationsRoutes } from './reservations.js';
 import { scanRoutes } from './scan.js';
 import { settingsRoutes } from './settings.js';
-import { syncRoutes } from './sync.js';
 import { todayRoutes } from './today.js';
 import { websiteRoutes } from './website.js';
 
@@ -23,5 +22,4 @@ export const routes = {
   ...channelsRoutes,
   ...websiteRoutes,
   ...settingsRoutes,
-  ...syncRoutes,
 };

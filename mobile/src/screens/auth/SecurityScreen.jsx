@@ -8,24 +8,26 @@ import {
   errorText,
   ListRow,
   LoadingState,
+  Notice,
   Pill,
   RowCard,
   Screen,
   Section,
 } from '../../components/index.js';
 import { loadSecurity } from '../../store/authActions.js';
-import { useOwner } from '../../store/index.js';
+import { useIsOnline, useOwner } from '../../store/index.js';
 
 export function SecurityScreen({ navigation }) {
   const { t } = useTranslation('auth');
   const { twoFactor, email } = useOwner();
+  const online = useIsOnline();
   const [{ signIns, recoveryCodesLeft, error }, setLoaded] = useState({});
   const load = useCallback(
     () => loadSecurity().then(setLoaded, (error) => setLoaded({ error })),
     [],
   );
 
-  useFocusEffect(useCallback(() => void load(), [load]));
+  useFocusEffect(useCallback(() => void (online && load()), [load, online]));
 
   const codesLeft = signIns && t('twoStep.codesLeft', { left: recoveryCodesLeft });
 
@@ -52,8 +54,9 @@ export function SecurityScreen({ navigation }) {
       </RowCard>
       <Section title={t('devices.title')} hint={t('devices.hint')}>
         {signIns && <SignInList signIns={signIns} onEnded={load} />}
-        {error && <ErrorState message={errorText(error)} onRetry={load} />}
-        {!signIns && !error && <LoadingState />}
+        {!online && <Notice tone="caution" message={t('common:needsConnection')} />}
+        {online && error && <ErrorState message={errorText(error)} onRetry={load} />}
+        {online && !signIns && !error && <LoadingState />}
       </Section>
     </Screen>
   );

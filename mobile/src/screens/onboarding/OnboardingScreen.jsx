@@ -17,6 +17,7 @@ import {
   businessValues,
 } from '../../components/settings/BusinessFields';
 import { SignOutButton } from '../../components/sync/SignOutButton';
+import { useClosingGuard } from '../../hooks/useLeaveGuard.js';
 import { defaultsIn, deviceCountry } from '../../i18n/places.js';
 import { actions, useOwner } from '../../store/index.js';
 import { saveFirstUnit, useOnboarding } from '../../store/onboardingActions.js';
@@ -65,6 +66,7 @@ export function OnboardingScreen() {
     unit: useSchemaForm({ schema: unitFormSchema, defaultValues: newUnit, guard: false }),
   };
 
+  useClosingGuard(step !== 'business' || forms.business.formState.isDirty);
   useEffect(() => () => useOnboarding.setState({ unitPending: false }), []);
 
   const finish = {

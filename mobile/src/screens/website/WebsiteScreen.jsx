@@ -97,7 +97,7 @@ export function WebsiteScreen() {
       }
       footer={footer}>
       {isLive && <PublishedCard url={url} />}
-      <WebsiteFields form={form} engineUrl={website.engineOn ? engineUrl : null} />
+      <WebsiteFields form={form} engineSaved={website.engineOn} engineUrl={engineUrl} />
       {isLive && (
         <Button
           variant="destructive"
