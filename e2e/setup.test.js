@@ -77,7 +77,7 @@ test('a plan, a promotion, an extra and tourist tax typed into the forms price a
   await sheetGone(page);
   await press(page, 'Copy to next year');
   await save(page);
-  await sees(page, '1 unit · 2 seasons');
+  await sees(page, 'Olive · 2 seasons');
   await press(page, 'Back');
 
   await press(page, 'Promotions');

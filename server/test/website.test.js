@@ -69,7 +69,7 @@ describe('the website record', () => {
       http.get(server.url, { headers: { host: 'mare.localhost' } }),
       'response',
     );
-    assert.match(await readText(response), /action="\/search".*Olive/s);
+    assert.match(await readText(response), /action="\/search#offers".*Olive/s);
 
     await host.post('/website/unpublish');
     assert.equal((await guest.get()).status, 404);

@@ -13,6 +13,8 @@ import { Sheet } from './Sheet';
 import { SlideIn } from './SlideIn';
 import { Text } from './Text';
 
+const BELOW_THE_TITLE = 72;
+
 // The answer is given only once the sheet has gone: iOS cannot open a second one before that.
 function Question({ question }) {
   const { t } = useTranslation();
@@ -67,7 +69,7 @@ function Toast({ toast }) {
       from="above"
       style={{
         position: 'absolute',
-        top: top + 12,
+        top: top + BELOW_THE_TITLE,
         left: sizes.gutter,
         right: sizes.gutter,
         alignItems: 'center',

@@ -44,7 +44,7 @@ export function SignInScreen({ navigation }) {
         <EmailField form={form} onSubmitEditing={() => form.setFocus('password')} />
         <PasswordField form={form} enterKeyHint="go" onSubmitEditing={form.submit(signIn)} />
         <SubmitButton form={form} onSubmit={signIn} label={t('signIn.action')} />
-        <Row flexWrap="wrap" justifyContent="center" marginVertical={-8}>
+        <Row flexWrap="wrap" justifyContent="center" marginVertical={-8} marginHorizontal={-16}>
           <Button
             compact
             variant="plain"

@@ -1,3 +1,4 @@
+import { findById } from '@rentals/engine';
 import { useTranslation } from 'react-i18next';
 
 import { RecordList } from '../../components/catalog/RecordList';
@@ -5,13 +6,21 @@ import { line, pricesText, windowText } from '../../components/catalog/summaries
 import { useFormat } from '../../components/index.js';
 import { useCatalog } from '../../store/index.js';
 
+const UNITS_NAMED = 2;
+
 export function RatePlansScreen({ navigation }) {
   const { t } = useTranslation('catalog');
   const format = useFormat();
+  const { ratePlans, units } = useCatalog();
+
+  const unitsText = (ids) =>
+    ids.length > 0 && ids.length <= UNITS_NAMED
+      ? ids.map((id) => findById(units, id)?.name).join(', ')
+      : t('unit.total', { count: ids.length });
 
   const reach = (plan) =>
     line(
-      t('unit.total', { count: plan.unitIds.length }),
+      unitsText(plan.unitIds),
       plan.seasons.length > 0 && t('season.total', { count: plan.seasons.length }),
       windowText(t, format, plan.validFrom, plan.validTo),
     );
@@ -20,7 +29,7 @@ export function RatePlansScreen({ navigation }) {
     <RecordList
       overline={t('prices')}
       title={t('plan.title')}
-      records={useCatalog().ratePlans}
+      records={ratePlans}
       rowOf={(plan) => ({ subtitle: `${pricesText(t, plan)}\n${reach(plan)}` })}
       onOpen={(id) => navigation.navigate('RatePlanForm', { id })}
       addLabel={t('plan.add')}

@@ -25,10 +25,10 @@ export function SettingsScreen({ navigation }) {
   return (
     <Screen overline={t('overline')} title={t('title')}>
       <Card variant="hero">
-        <Row gap={16}>
-          <IconChip name="home-account" tone="warm" size={54} />
+        <Row gap={12}>
+          <IconChip name="home-account" tone="warm" />
           <Stack flex={1} gap={2}>
-            <Text variant="heading" color="on-hero">
+            <Text variant="heading" color="on-hero" numberOfLines={3}>
               {owner.businessName || t('business.unnamed')}
             </Text>
             <Text variant="caption" color="on-hero-soft" numberOfLines={1}>
