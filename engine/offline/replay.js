@@ -54,6 +54,9 @@ async function replayOne(ledger, change) {
 /**
  * Replays a device's queue in order, with a result for each change. One that is refused does not
  * stop the rest. Each leaves a receipt, so a change that is sent again only gets its answer again.
+ *
+ * Receipts are kept for good. A queue outlasts its sign-in, so a retry can be any age, and without
+ * its receipt it would bring back a payment that was removed since, or undo a later edit.
  */
 export async function replayChanges(ledger, changes) {
   const results = [];
