@@ -1,7 +1,8 @@
 import { findById, todayAt } from '../catalog.js';
 import { channelStay } from '../operations/channelStay.js';
 import { rangeOf } from '../operations/conflicts.js';
-import { currentReservation, handOver } from '../operations/rebook.js';
+import { currentReservation } from '../operations/lookUp.js';
+import { handOver } from '../operations/rebook.js';
 import { storeReservation } from '../operations/storeReservation.js';
 import { sharesNights } from '../overlap.js';
 import { holdsNights } from '../status.js';

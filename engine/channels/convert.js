@@ -1,6 +1,5 @@
 import { channelStay } from '../operations/channelStay.js';
-import { identify, requireRecord } from '../operations/lookUp.js';
-import { currentReservation } from '../operations/rebook.js';
+import { currentReservation, identify, requireRecord } from '../operations/lookUp.js';
 import { storeReservation } from '../operations/storeReservation.js';
 import { Refusal } from '../refusal.js';
 import { parseOver } from '../schemas/parse.js';

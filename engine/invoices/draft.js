@@ -92,7 +92,7 @@ function figuresOf(reservation, lines) {
 }
 
 /** Why a reservation cannot have an invoice at all yet, or null. */
-export function whyNotInvoice(reservation) {
+function whyNotInvoice(reservation) {
   if (!isInvoiceable(reservation)) {
     return { code: reservation.status === 'pending' ? 'confirmBeforeInvoice' : 'notInvoiceable' };
   }

@@ -9,7 +9,7 @@ const MAX_STRETCHES = 4;
  * The net price of one unit, with as few decimals as multiply back to the line: three nights that
  * come to 265.49 cost 88.4967 each, because 3 × 88.50 would be a cent off.
  */
-export function unitPriceOf(net, quantity) {
+function unitPriceOf(net, quantity) {
   const [cents, count] = [toCents(net), BigInt(quantity)];
   for (let extra = 0; ; extra += 2) {
     const scale = 10n ** BigInt(extra);

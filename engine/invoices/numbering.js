@@ -9,7 +9,7 @@ const CLOCK_SLACK_DAYS = 2;
 
 export const hasIssued = (owner) => Boolean(owner.invoiceCounter);
 
-export const formatNumber = (prefix, year, sequence) =>
+const formatNumber = (prefix, year, sequence) =>
   `${prefix}-${year}-${String(sequence).padStart(5, '0')}`;
 
 /**

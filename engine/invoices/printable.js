@@ -19,7 +19,7 @@ export const forPrint = (text) =>
 export const onOneLine = (text) => forPrint(text).replaceAll('\n', ' ');
 
 /** The characters of a text that would print as empty boxes, each once. */
-export const unprintableIn = (text) => [...new Set(forPrint(text).match(UNPRINTABLE))];
+const unprintableIn = (text) => [...new Set(forPrint(text).match(UNPRINTABLE))];
 
 export const isPrintable = (text) => unprintableIn(text).length === 0;
 

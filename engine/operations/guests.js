@@ -3,7 +3,7 @@ import { Refusal } from '../refusal.js';
 import { parseOver } from '../schemas/parse.js';
 import { guestSchema } from '../schemas/stays.js';
 import { logEvent } from './history.js';
-import { changedFields, identify, requireRecord } from './lookUp.js';
+import { changedFields, identify, reservationFor } from './lookUp.js';
 import { storeReservation } from './storeReservation.js';
 
 export const DOCUMENT_FIELDS = ['docType', 'docNumber', 'nationality', 'birthDate', 'docExpiry'];
@@ -27,14 +27,9 @@ const filledIn = (entry) => Object.fromEntries(Object.entries(entry).filter(([, 
 export async function saveGuest(ledger, input, options = {}) {
   const { id, saved } = await identify(ledger, 'guests', input);
   const entry = parseOver(guestSchema, saved, input);
-  if (saved && saved.reservationId !== entry.reservationId) throw new Refusal('cannotMove');
+  const reservation = await reservationFor(ledger, entry, saved);
+  entry.reservationId = reservation.id;
   if (saved?.isLead && !entry.isLead) throw new Refusal('leadGuestNeeded', { field: 'isLead' });
-  const reservation = await requireRecord(
-    ledger,
-    'reservations',
-    entry.reservationId,
-    'reservationId',
-  );
   const guests = await ledger.find('guests', { reservationId: reservation.id });
 
   const before = saved ?? samePerson(entry, guests);

@@ -21,6 +21,26 @@ export async function requireRecord(ledger, type, recordId, field) {
   return record;
 }
 
+/** The reservation that stands for a stay today: the owner may have rebooked it. */
+export async function currentReservation(ledger, id) {
+  const reservation = await ledger.get('reservations', id);
+  return reservation?.rebookedAs ? currentReservation(ledger, reservation.rebookedAs) : reservation;
+}
+
+/**
+ * The reservation for a guest's or payment's `entry`. A sender who is behind may name a stay that has
+ * been rebooked since, and then means its successor. A `saved` record never changes its stay.
+ */
+export async function reservationFor(ledger, entry, saved) {
+  const reservation =
+    saved?.reservationId === entry.reservationId
+      ? await ledger.get('reservations', entry.reservationId)
+      : await currentReservation(ledger, entry.reservationId);
+  if (saved && saved.reservationId !== reservation?.id) throw new Refusal('cannotMove');
+  if (!reservation) throw new Refusal('notFound', { field: 'reservationId' });
+  return reservation;
+}
+
 /** An id that the device and the server both arrive at, for a record that an operation adds. */
 export const derivedId = (...parts) => nameBasedId(parts.join(':'), nameBasedId.URL);
 

@@ -1,9 +1,8 @@
 import { addAmounts } from '../money.js';
-import { Refusal } from '../refusal.js';
 import { parseOver } from '../schemas/parse.js';
 import { paymentSchema } from '../schemas/stays.js';
 import { logEvent } from './history.js';
-import { changedFields, identify, requireRecord } from './lookUp.js';
+import { changedFields, identify, reservationFor } from './lookUp.js';
 
 async function settle(ledger, reservation, event, { amount, method }) {
   const payments = await ledger.find('payments', { reservationId: reservation.id });
@@ -16,16 +15,11 @@ async function settle(ledger, reservation, event, { amount, method }) {
 export async function savePayment(ledger, input) {
   const { id, saved } = await identify(ledger, 'payments', input);
   const entry = parseOver(paymentSchema, saved, input);
+  const reservation = await reservationFor(ledger, entry, saved);
+  entry.reservationId = reservation.id;
   entry.paidAt ??= saved?.paidAt ?? ledger.now;
-  if (saved && saved.reservationId !== entry.reservationId) throw new Refusal('cannotMove');
   if (saved && changedFields(saved, entry, Object.keys(entry)).length === 0) return saved;
 
-  const reservation = await requireRecord(
-    ledger,
-    'reservations',
-    entry.reservationId,
-    'reservationId',
-  );
   const payment = ledger.put('payments', { ...saved, id, ...entry });
   await settle(ledger, reservation, saved ? 'paymentChanged' : 'paymentAdded', payment);
   return payment;

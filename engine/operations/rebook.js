@@ -3,14 +3,8 @@ import { Refusal } from '../refusal.js';
 import { holdsNights } from '../status.js';
 import { logEvent } from './history.js';
 import { derivedId, identify, requireRecord } from './lookUp.js';
-import { parseReservation, priceReservation } from './reservations.js';
+import { parseReservation, priceReservation, requireNewStatus } from './reservations.js';
 import { storeReservation } from './storeReservation.js';
-
-/** The reservation that stands for a stay today: the owner may have rebooked it. */
-export async function currentReservation(ledger, id) {
-  const reservation = await ledger.get('reservations', id);
-  return reservation?.rebookedAs ? currentReservation(ledger, reservation.rebookedAs) : reservation;
-}
 
 /** The id of a closed stay's guest on its successor. */
 export const guestIdIn = (successor, guest) =>
@@ -53,9 +47,7 @@ export async function rebook(ledger, closedId, input, { promised, ...options } =
   if (closed.rebookedAs) throw new Refusal('alreadyRebooked');
 
   const { status, ...stay } = parseReservation({ ...closed, status: 'confirmed' }, input);
-  if (status !== 'pending' && status !== 'confirmed') {
-    throw new Refusal('notANewStatus', { field: 'status' });
-  }
+  requireNewStatus(status);
   const { leadGuestId, createdAt, editedAt, ...inherited } = closed;
   // Without its reference, a channel that has cancelled the old stay leaves the new one alone.
   const fresh = { id, status, externalRef: null, invoiceId: null, conflict: false };

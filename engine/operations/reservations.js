@@ -23,10 +23,18 @@ export function parseReservation(saved, input) {
   const base = {
     ...saved,
     ...(!isBlank(input.agreedPrice) && { promoCode: null }),
+    ...(!isBlank(input.ratePlanId) && { agreedPrice: null }),
     ...(input.reprice && { agreedPrice: null, ratePlanId: null }),
   };
   const stay = parseOver(schemaFor(saved), base, given);
   return input.childAges ? stay : { ...stay, childAges: stay.childAges.slice(0, stay.children) };
+}
+
+/** A reservation starts as pending or confirmed, and reaches any other status only by moves. */
+export function requireNewStatus(status) {
+  if (status !== 'pending' && status !== 'confirmed') {
+    throw new Refusal('notANewStatus', { field: 'status' });
+  }
 }
 
 /** A promise binds the price, but the unit must still exist and hold the party. */
@@ -57,9 +65,7 @@ export function priceReservation(ledger, { reprice, ...stay }, saved, promised) 
 export async function saveReservation(ledger, input, { origin, promised, ...options } = {}) {
   const { id, saved } = await identify(ledger, 'reservations', input);
   const { status, ...stay } = parseReservation(saved, input);
-  if (!saved && status !== 'pending' && status !== 'confirmed') {
-    throw new Refusal('notANewStatus', { field: 'status' });
-  }
+  if (!saved) requireNewStatus(status);
   const record = {
     id,
     ...(saved ?? { ...newReservation(ledger.catalog, stay.unitId, ledger.now), status, ...origin }),

@@ -97,22 +97,22 @@ export const channelLogProblems = {
   },
   runningStayMissing: {
     en: 'The stay from {{checkIn, date}} to {{checkOut, date}} has begun, but is no longer in the calendar. It was kept: check whether the guest has left.',
-    de: 'Der Aufenthalt von {{checkIn, date}} bis {{checkOut, date}} hat begonnen, steht aber nicht mehr im Kalender. Er bleibt bestehen: Prüfen Sie, ob der Gast abgereist ist.',
+    de: 'Der Aufenthalt vom {{checkIn, date}} bis {{checkOut, date}} hat begonnen, steht aber nicht mehr im Kalender. Er bleibt bestehen: Prüfen Sie, ob der Gast abgereist ist.',
     hr: 'Boravak od {{checkIn, date}} do {{checkOut, date}} je počeo, ali ga više nema u kalendaru. Zadržan je: provjerite je li gost otišao.',
   },
   closureReopened: {
     en: 'The site has reopened the nights from {{checkIn, date}} to {{checkOut, date}}. The reservation that you made of them was kept.',
-    de: 'Das Portal hat die Nächte von {{checkIn, date}} bis {{checkOut, date}} wieder geöffnet. Ihre daraus erstellte Reservierung bleibt bestehen.',
+    de: 'Das Portal hat die Nächte vom {{checkIn, date}} bis {{checkOut, date}} wieder geöffnet. Ihre daraus erstellte Reservierung bleibt bestehen.',
     hr: 'Portal je ponovno otvorio noći od {{checkIn, date}} do {{checkOut, date}}. Rezervacija koju ste od njih napravili je zadržana.',
   },
   closedStayChanged: {
     en: 'The site changed a booking that you had cancelled here, now from {{checkIn, date}} to {{checkOut, date}}. It stays cancelled.',
-    de: 'Das Portal hat eine Buchung geändert, die Sie hier storniert hatten, jetzt von {{checkIn, date}} bis {{checkOut, date}}. Sie bleibt storniert.',
+    de: 'Das Portal hat eine Buchung geändert, die Sie hier storniert hatten, jetzt vom {{checkIn, date}} bis {{checkOut, date}}. Sie bleibt storniert.',
     hr: 'Portal je promijenio rezervaciju koju ste ovdje otkazali, sada od {{checkIn, date}} do {{checkOut, date}}. Ostaje otkazana.',
   },
   stayInConflict: {
     en: 'The booking from {{checkIn, date}} to {{checkOut, date}} overlaps another stay or your own block.',
-    de: 'Die Buchung von {{checkIn, date}} bis {{checkOut, date}} überschneidet sich mit einem anderen Aufenthalt oder Ihrer Sperre.',
+    de: 'Die Buchung vom {{checkIn, date}} bis {{checkOut, date}} überschneidet sich mit einem anderen Aufenthalt oder Ihrer Sperre.',
     hr: 'Rezervacija od {{checkIn, date}} do {{checkOut, date}} preklapa se s drugim boravkom ili vašom blokadom.',
   },
   cancelledAfterArrival: {
@@ -142,17 +142,17 @@ export const channelLogProblems = {
   },
   stayAdded: {
     en: 'New booking from {{checkIn, date}} to {{checkOut, date}}.',
-    de: 'Neue Buchung von {{checkIn, date}} bis {{checkOut, date}}.',
+    de: 'Neue Buchung vom {{checkIn, date}} bis {{checkOut, date}}.',
     hr: 'Nova rezervacija od {{checkIn, date}} do {{checkOut, date}}.',
   },
   stayChanged: {
     en: 'Booking changed, now from {{checkIn, date}} to {{checkOut, date}}.',
-    de: 'Buchung geändert, jetzt von {{checkIn, date}} bis {{checkOut, date}}.',
+    de: 'Buchung geändert, jetzt vom {{checkIn, date}} bis {{checkOut, date}}.',
     hr: 'Rezervacija je promijenjena, sada od {{checkIn, date}} do {{checkOut, date}}.',
   },
   stayCancelled: {
     en: 'Booking from {{checkIn, date}} to {{checkOut, date}} cancelled.',
-    de: 'Buchung von {{checkIn, date}} bis {{checkOut, date}} storniert.',
+    de: 'Buchung vom {{checkIn, date}} bis {{checkOut, date}} storniert.',
     hr: 'Otkazana je rezervacija od {{checkIn, date}} do {{checkOut, date}}.',
   },
   staysAdded: {

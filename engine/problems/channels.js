@@ -62,7 +62,7 @@ export const channelsProblems = {
   },
   outsideBlock: {
     en: 'Choose nights from {{checkIn, date}} to {{checkOut, date}}.',
-    de: 'Wählen Sie Nächte von {{checkIn, date}} bis {{checkOut, date}}.',
+    de: 'Wählen Sie Nächte vom {{checkIn, date}} bis {{checkOut, date}}.',
     hr: 'Odaberite noći od {{checkIn, date}} do {{checkOut, date}}.',
   },
   cannotBecomeBlock: {

@@ -5,7 +5,7 @@ const TOO_BIG = { string: 'tooLong', array: 'tooMany' };
 const TOO_SMALL = { string: 'tooShort', array: 'tooFew' };
 
 /** Names a zod issue as one of our problems. The issue must hold its `input`. */
-export function problemFromIssue(issue) {
+function problemFromIssue(issue) {
   if (issue.params?.code) {
     const { code, ...params } = issue.params;
     return { code, params };

@@ -72,13 +72,11 @@ export const stayFields = {
   reprice: flag(false),
 };
 
-export const leadGuestSchema = withName(z.object(contactFields));
-
 const reservationFields = {
   ...stayFields,
   status: optional(z.enum(STATUSES), 'pending'),
   notes: optionalText(MAX_NOTES),
-  leadGuest: leadGuestSchema,
+  leadGuest: withName(z.object(contactFields)),
 };
 
 export const availabilitySchema = withStayLength(z.object(searchFields));

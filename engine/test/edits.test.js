@@ -145,6 +145,18 @@ test('choosing another plan, or dropping an agreed price, prices every night aga
   assert.equal((await books.edit(stay, { ratePlanId: saver.id })).grandTotal, '180.00');
 });
 
+test('a plan chosen for a stay with an agreed price takes its place, unless both are named', async () => {
+  const books = await openBooks();
+  const { id: ratePlanId } = await books.addPlan({ pricePerNight: 80 });
+  const stay = await books.book('2027-06-07', '2027-06-09', { agreedPrice: 100 });
+  assert.equal((await books.edit(stay, { ratePlanId, agreedPrice: 110 })).grandTotal, '110.00');
+  const planned = await books.edit(stay, { ratePlanId });
+  assert.deepEqual(
+    [planned.ratePlanId, planned.agreedPrice, planned.grandTotal],
+    [ratePlanId, null, '160.00'],
+  );
+});
+
 test('a typed code is used or refused with the reason', async () => {
   const books = await openBooks();
   const offer = { name: 'Offer', type: 'fixed', value: 10 };

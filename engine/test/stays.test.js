@@ -165,6 +165,36 @@ test('rebooking takes over guests, price and payments, once', async () => {
   await assert.rejects(books.run(rebook, stay.id, {}), { code: 'alreadyRebooked' });
 });
 
+test('a payment or guest sent to a rebooked stay lands on its successor, once', async () => {
+  const books = await openBooks();
+  const closed = await books.book('2027-06-10', '2027-06-12');
+  const reservationId = closed.id;
+  const deposit = { id: randomUUID(), reservationId, amount: 20 };
+  await books.save('payments', deposit);
+  await move(books, closed, 'cancelled');
+  const { id } = await books.run(rebook, closed.id, {});
+
+  const rest = { id: randomUUID(), reservationId, amount: 100 };
+  const guest = { id: randomUUID(), reservationId, firstName: 'Ivo' };
+  for (const payment of [rest, rest, deposit]) await books.save('payments', payment);
+  for (const again of [guest, guest]) await books.save('guests', again);
+  const held = (each) => [
+    books.get('reservations', each).paidTotal,
+    books.find('guests', { reservationId: each }).length,
+  ];
+  assert.deepEqual([closed.id, id].map(held), [
+    ['0.00', 1],
+    ['120.00', 2],
+  ]);
+
+  const other = await books.book('2027-07-10', '2027-07-12');
+  await assert.rejects(books.save('payments', { ...rest, reservationId: other.id }), {
+    code: 'cannotMove',
+  });
+  const mended = await books.save('guests', { id: closed.leadGuestId, firstName: 'Anna' });
+  assert.equal(mended.reservationId, closed.id);
+});
+
 test('commission follows the price that the owner types for a calendar booking', async () => {
   const books = await openBooks();
   const stay = await syncBooking(books, '2027-06-10', '2027-06-12', { commissionRate: 15 });
