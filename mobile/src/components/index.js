@@ -7,6 +7,7 @@ export { Button, IconButton } from './Button';
 export { Card, Hero, RowCard, Section } from './Card';
 export { Chip, ChipRow } from './Chip';
 export { CopyButton } from './CopyButton';
+export { DialogName } from './DialogName';
 export { DateInput } from './form/DateInput';
 export { FieldError, FieldFrame, FieldRow } from './form/FieldFrame';
 export {
