@@ -72,10 +72,10 @@ test('a pasted feed shows what it holds, and its double booking and long run are
   await button(page, 'Make a reservation').click();
   await button(page, 'Not a guest?').click();
   await button(page, 'Yes, only closed').click();
-  await press(page, /Booking.com · Olive · .*Jun/);
+  await press(page, /Booking.com · .*Jun · Olive/);
   await seeText(page, /These hold the same nights/);
   await screenshot(page, 'conflict');
-  await button(page, 'Move to Fig').last().click();
+  await button(page, 'Move to Fig').first().click();
   await seeText(page, 'No overlap any more');
 
   const moved = (await host.list('/reservations')).find(({ checkIn }) => checkIn === '2027-06-12');

@@ -46,7 +46,7 @@ test('acceptance 3: the 12th to 14th is refused beside the 10th to 13th', async 
   assert.equal((await host.list('/reservations')).length, 1);
   assert.equal(await field(page, 'Last name').inputValue(), 'Müller');
 
-  await page.getByRole('radio', { name: 'Fig Free · €140.00' }).click();
+  await page.getByRole('radio', { name: 'Fig Available · €140.00' }).click();
   await page.getByText('These dates overlap').waitFor({ state: 'detached' });
   await button(page, 'Save and confirm').click();
   await seeStatus(page, 'Confirmed');

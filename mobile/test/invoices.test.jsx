@@ -4,12 +4,11 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
-import { IssueInvoiceButton } from '../src/components/invoices/IssueInvoiceButton';
-import { StayInvoices } from '../src/components/invoices/StayInvoices';
 import { FinanceScreen } from '../src/screens/finance/FinanceScreen';
 import { InvoicePreviewScreen } from '../src/screens/invoices/InvoicePreviewScreen';
 import { InvoiceSettingsScreen } from '../src/screens/invoices/InvoiceSettingsScreen';
-import { actions, useRecord } from '../src/store/index.js';
+import { ReservationDetailScreen } from '../src/screens/reservations/ReservationDetailScreen';
+import { actions } from '../src/store/index.js';
 import { openApp } from './support/openApp.js';
 import { press, renderScreen, type } from './support/render.jsx';
 
@@ -26,16 +25,6 @@ jest.mock('expo-file-system', () => ({
   })),
 }));
 
-function Stay({ route }) {
-  const reservation = useRecord('reservations', route.params.id);
-  return (
-    <>
-      <IssueInvoiceButton reservation={reservation} />
-      <StayInvoices reservation={reservation} />
-    </>
-  );
-}
-
 async function withStay(options, fields) {
   const app = await openApp(options);
   const { id } = await app.book('2027-01-10', '2027-01-13', fields);
@@ -46,7 +35,7 @@ async function withStay(options, fields) {
 test('one tap issues the invoice and offers its PDF to share and print', async () => {
   const { app, id, numbers } = await withStay();
   app.api.on('GET /invoices/:id/pdf', () => new Uint8Array([37, 80, 68, 70]).buffer);
-  await renderScreen(Stay, { id });
+  await renderScreen(ReservationDetailScreen, { id });
   await press('Issue invoice');
   await screen.findByText('Share PDF');
   expect(numbers()).toEqual(['AP-2027-00001 300.00']);
@@ -69,14 +58,14 @@ test('one tap issues the invoice and offers its PDF to share and print', async (
 test('offline the button is disabled and says why', async () => {
   const { app, id } = await withStay();
   await app.set({ offline: true });
-  await renderScreen(Stay, { id });
+  await renderScreen(ReservationDetailScreen, { id });
   expect(screen.getByRole('button', { name: 'Issue invoice' })).toBeDisabled();
   expect(screen.getByText('Needs connection')).toBeOnTheScreen();
 });
 
 test('missing seller details are asked for, and the tap then carries on', async () => {
   const { app, id } = await withStay({ owner: { addressText: '' } });
-  await renderScreen(Stay, { id });
+  await renderScreen(ReservationDetailScreen, { id });
   // The tap stays open until the sheet is answered, so it cannot be awaited.
   await act(
     async () => void fireEvent.press(screen.getByRole('button', { name: 'Issue invoice' })),
@@ -105,7 +94,7 @@ test('a changed price offers the correction, whose preview shows its number', as
   const { app, id, numbers, issue } = await withStay();
   await issue();
   await app.save('reservations', { id, agreedPrice: 250 });
-  await renderScreen(Stay, { id });
+  await renderScreen(ReservationDetailScreen, { id });
   expect(screen.getByText(/is for €300.00, but the stay now costs €250.00/)).toBeOnTheScreen();
   await press('Correct invoice');
   await screen.findByText('AP-2027-00003');
@@ -122,7 +111,7 @@ test("a channel's cancellation waits for the owner to confirm the credit note", 
   const { app, id, numbers, issue } = await withStay();
   await issue();
   await app.run(changeStatus, id, { status: 'cancelled' }, { by: { kind: 'channel' } });
-  await renderScreen(Stay, { id });
+  await renderScreen(ReservationDetailScreen, { id });
   await press('Issue credit note');
   expect(numbers()).toHaveLength(1);
   await press('Yes, credit it');

@@ -35,9 +35,9 @@ const numberIn = (frame) => readFrame(frame, { today: '2027-01-06' }).docNumber;
 
 beforeEach(phone.reset);
 
-async function openScan() {
+async function openScan(fields) {
   const host = await openApp();
-  const stay = await host.book('2027-01-06', '2027-01-09');
+  const stay = await host.book('2027-01-06', '2027-01-09', fields);
   await renderScreen(ScanScreen, { reservationId: stay.id });
   return () => host.find('guests', { reservationId: stay.id });
 }
@@ -85,6 +85,18 @@ test('the screen reads frames until one is good, and completes the lead guest', 
   await press('Save');
   await screen.findByText('The screen before', {}, SLOW);
   await waitFor(() => expect(guests()).toMatchObject([{ isLead: true, docNumber: 'A48207315' }]));
+});
+
+test("the party's last document checks it in, under the host's spelling of the name", async () => {
+  phone.shows = 'passport-german';
+  const guests = await openScan({ adults: 1, leadGuest: { firstName: '', lastName: 'Grünwaldt' } });
+  await screen.findByDisplayValue('C7KX40PT2', {}, SLOW);
+  expect(screen.getByText('Guest 1 of 1 · Grünwaldt')).toBeOnTheScreen();
+  await press('Save and check in');
+  expect(await screen.findByText('Checked in', {}, SLOW)).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(guests()).toMatchObject([{ firstName: 'Joern', lastName: 'Grünwaldt' }]),
+  );
 });
 
 test('leaving in the middle of a capture leaves no file', async () => {

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useRecordsOf } from '../../store/index.js';
 import { ListRow, RowCard, Section } from '../index.js';
-import { InvoiceNotice } from './InvoiceNotice';
 import { InvoiceRow } from './InvoiceRow';
 
 /** A stay's invoices and credit notes, and the way to the preview of its next invoice. */
@@ -13,13 +12,11 @@ export function StayInvoices({ reservation }) {
   const { t } = useTranslation('invoices');
   const navigation = useNavigation();
   const documents = [...useRecordsOf('invoices', reservation.id)].sort(inIssueOrder);
-  const current = documents.find(({ id }) => id === reservation.invoiceId);
   const canIssue = isInvoiceable(reservation) && !reservation.invoiceId;
   if (documents.length === 0 && !canIssue) return null;
 
   return (
     <Section title={t('section')}>
-      {current && <InvoiceNotice invoice={current} reservation={reservation} />}
       <RowCard>
         {documents.map((invoice) => (
           <InvoiceRow key={invoice.id} invoice={invoice} />

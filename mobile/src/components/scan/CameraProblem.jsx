@@ -12,7 +12,7 @@ export function CameraProblem({ problem, onRetry, onRead }) {
   const { t } = useTranslation('scan');
   const today = useToday();
   const [missed, setMissed] = useState(false);
-  const small = { compact: true, variant: 'outline' };
+  const small = { compact: true, grow: true, variant: 'outline' };
 
   async function pick() {
     const frame = await pickFrame();

@@ -1,7 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
 import { fullName, guestSchema } from '@rentals/engine';
-import { isSameDocument } from '@rentals/engine/operations/guests.js';
-import { nameAsTyped } from '@rentals/engine/search.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as newId } from 'uuid';
@@ -9,12 +6,9 @@ import { v4 as newId } from 'uuid';
 import { confirmDiscard } from '../../hooks/useLeaveGuard.js';
 import { actions, useRecordsOf } from '../../store/index.js';
 import {
-  Button,
   Card,
   confirm,
-  FormProblem,
   Notice,
-  Row,
   Screen,
   SwitchField,
   Text,
@@ -23,41 +17,31 @@ import {
 } from '../index.js';
 import { ContactFields, GuestFields, guestValues } from '../reservations/GuestFields';
 import { CameraProblem } from './CameraProblem';
+import { namesOf, placeInParty } from './party.js';
 import { ReadingNotice } from './ReadingNotice';
+import { ReviewButtons } from './ReviewButtons';
 
 /**
  * The form for one guest: filled in from a scan's `result`, or else blank. With a camera `problem`
  * it takes the viewfinder's place. `onNext` follows a save, and `onCamera` drops the form.
  */
-export function Review({ reservationId, subtitle, result, problem, onRead, onNext, onCamera }) {
+export function Review({ stay, subtitle, result, problem, onRead, onNext, onCamera }) {
   const { t } = useTranslation('scan');
-  const navigation = useNavigation();
-  const guests = useRecordsOf('guests', reservationId);
-  const [opened] = useState(() => ({
+  const guests = useRecordsOf('guests', stay.id);
+  const [{ id, scannedAt, names, known, lead, isFirst, isLast }] = useState(() => ({
     id: newId(),
     scannedAt: result ? new Date().toISOString() : null,
-    known: result && guests.find((guest) => isSameDocument(result, guest)),
-    lead: guests.find((guest) => guest.isLead && !guest.docNumber),
-    isFirst: guests.every((guest) => !guest.docNumber),
+    names: result && namesOf(result, guests),
+    ...placeInParty(stay, guests, result),
   }));
-  const { id, scannedAt, known, lead, isFirst } = opened;
+  const hasLeadsName = Boolean(names && lead) && fullName(names) === fullName(lead);
   // Whoever is typed in while the camera works is most likely a child.
-  const isLead = Boolean(lead && isFirst && (result || problem));
-  const names = ['firstName', 'lastName'].map((name) => [
-    name,
-    result ? nameAsTyped(result[name] ?? '', (known || lead)?.[name]) : '',
-  ]);
+  const isLead = hasLeadsName || Boolean(lead && isFirst && (result || problem));
   const form = useSchemaForm({
     schema: guestSchema,
-    defaultValues: {
-      ...guestValues(result),
-      ...Object.fromEntries(names),
-      reservationId,
-      isLead,
-      scannedAt,
-    },
+    defaultValues: { ...guestValues(result), ...names, reservationId: stay.id, isLead, scannedAt },
   });
-  const { isDirty, dirtyFields, isSubmitting } = form.formState;
+  const { isDirty, dirtyFields } = form.formState;
 
   const unchecked = (result?.doubtful ?? []).filter((name) => !dirtyFields[name]);
   const mark = (
@@ -78,7 +62,7 @@ export function Review({ reservationId, subtitle, result, problem, onRead, onNex
       if (failsUnedited && !(await confirm(question))) return;
       await actions.save('guests', { ...values, id });
       toast(t('saved', { name: fullName(values) }));
-      proceed();
+      await proceed(values);
     });
 
   const unlessTyped =
@@ -93,23 +77,14 @@ export function Review({ reservationId, subtitle, result, problem, onRead, onNex
       subtitle={subtitle}
       onBack={problem ? undefined : unlessTyped(() => onCamera())}
       footer={
-        <>
-          <FormProblem form={form} />
-          <Row gap={8} alignItems="stretch">
-            <Button
-              variant="soft"
-              label={t('common:save')}
-              disabled={isSubmitting}
-              onPress={saveThen(() => navigation.goBack())}
-            />
-            <Button
-              grow
-              label={t(problem ? 'saveAndAdd' : 'saveAndScan')}
-              disabled={isSubmitting}
-              onPress={saveThen(onNext)}
-            />
-          </Row>
-        </>
+        <ReviewButtons
+          form={form}
+          stay={stay}
+          isLast={isLast}
+          nextLabel={t(problem ? 'saveAndAdd' : 'saveAndScan')}
+          saveThen={saveThen}
+          onNext={onNext}
+        />
       }>
       {result && <ReadingNotice result={result} onRescan={unlessTyped(() => onCamera())} />}
       {problem && !result && (
@@ -126,7 +101,9 @@ export function Review({ reservationId, subtitle, result, problem, onRead, onNex
             form={form}
             name="isLead"
             label={t('lead.label')}
-            hint={fullName(lead) ? t('lead.hint', { name: fullName(lead) }) : undefined}
+            hint={
+              !hasLeadsName && fullName(lead) ? t('lead.hint', { name: fullName(lead) }) : undefined
+            }
           />
         </Card>
       )}

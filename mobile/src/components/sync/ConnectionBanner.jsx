@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useConnection, useStorageTrouble } from '../../store/index.js';
-import { Notice, Stack, Text, useFormat } from '../index.js';
+import { Notice, Row, Stack, Text, useFormat } from '../index.js';
 
 function LastSync({ at }) {
   const { t } = useTranslation('sync');
@@ -25,12 +25,16 @@ export function ConnectionBanner() {
   return (
     <Stack role="status" gap={8}>
       {!online && (
-        <Notice
-          tone="caution"
-          icon="cloud-off-outline"
-          title={t('offline')}
-          message={unsent > 0 ? t('waiting', { count: unsent }) : t('keepWorking')}>
-          {lastSyncAt && <LastSync at={lastSyncAt} />}
+        <Notice tone="caution" icon="cloud-off-outline">
+          <Row flexWrap="wrap" columnGap={12} justifyContent="space-between">
+            <Text variant="strong" color="caution">
+              {t('offline')}
+            </Text>
+            {lastSyncAt && <LastSync at={lastSyncAt} />}
+          </Row>
+          <Text variant="caption" color="ink">
+            {unsent > 0 ? t('waiting', { count: unsent }) : t('keepWorking')}
+          </Text>
         </Notice>
       )}
       {trouble && (

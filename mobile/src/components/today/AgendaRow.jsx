@@ -1,11 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { balanceOf, countNights, toCents } from '@rentals/engine';
+import { countNights } from '@rentals/engine';
 import { useTranslation } from 'react-i18next';
 
-import { Button, useFormat } from '../index.js';
+import { useRecord } from '../../store/index.js';
+import { Button, Row, useFormat } from '../index.js';
 import { IssueInvoiceButton } from '../invoices/IssueInvoiceButton';
+import { balanceText } from '../reservations/balanceText.js';
+import { useStayMoves } from '../reservations/detail/useStayMoves.js';
 import { StayRow } from '../reservations/StayRow';
 import { useOpenStay } from '../reservations/useOpenStay.js';
+
+const SHORTCUT = { compact: true, grow: true, variant: 'soft' };
 
 /** What a host wants to know at a glance differs by the part of the day. */
 function noteFor(stay, part, t, format) {
@@ -16,9 +21,7 @@ function noteFor(stay, part, t, format) {
     const count = stay.adults + stay.children;
     return stay.adults === null ? nights : `${t('common:guests', { count })} · ${nights}`;
   }
-  if (stay.priceMissing) return nights;
-  const amount = balanceOf(stay);
-  return toCents(amount) > 0n ? t('owes', { amount }) : t('paid');
+  return stay.priceMissing ? nights : balanceText(stay, t);
 }
 
 function shortcutFor(stay, part) {
@@ -28,39 +31,67 @@ function shortcutFor(stay, part) {
   return stay.status === 'pending' ? null : 'invoice';
 }
 
-function InvoiceShortcut({ stay }) {
-  const { t } = useTranslation('today');
+function MoveShortcut({ stay, status, today }) {
+  const { t } = useTranslation('reservations');
+  const moves = useStayMoves(stay, today);
+  return <Button {...SHORTCUT} label={t(`action.${status}`)} onPress={moves[status]} />;
+}
+
+function ScanShortcut({ stay, today }) {
+  const { t } = useTranslation('reservations');
   const navigation = useNavigation();
-  const look = { compact: true, variant: 'soft' };
-  if (!stay.invoiceId)
-    return <IssueInvoiceButton {...look} reservation={stay} label={t('invoice')} />;
+  const lead = useRecord('guests', stay.leadGuestId);
   return (
-    <Button
-      {...look}
-      icon="file-check-outline"
-      label={t('openInvoice')}
-      onPress={() => navigation.navigate('InvoiceDetail', { id: stay.invoiceId })}
-    />
+    <>
+      <Button
+        {...SHORTCUT}
+        icon="line-scan"
+        label={t('action.scan')}
+        onPress={() => navigation.navigate('Scan', { reservationId: stay.id })}
+      />
+      {stay.status === 'confirmed' && lead?.docNumber ? (
+        <MoveShortcut stay={stay} status="checkedIn" today={today} />
+      ) : null}
+    </>
   );
 }
 
-export function AgendaRow({ stay, part }) {
+function InvoiceShortcut({ stay, today }) {
+  const { t } = useTranslation('today');
+  const navigation = useNavigation();
+  return (
+    <>
+      {stay.invoiceId ? (
+        <Button
+          {...SHORTCUT}
+          icon="file-check-outline"
+          label={t('openInvoice')}
+          onPress={() => navigation.navigate('InvoiceDetail', { id: stay.invoiceId })}
+        />
+      ) : (
+        <IssueInvoiceButton {...SHORTCUT} reservation={stay} label={t('invoice')} />
+      )}
+      {stay.status === 'checkedIn' && stay.checkOut === today && (
+        <MoveShortcut stay={stay} status="checkedOut" today={today} />
+      )}
+    </>
+  );
+}
+
+export function AgendaRow({ stay, part, today }) {
   const { t } = useTranslation('today');
   const format = useFormat();
-  const navigation = useNavigation();
   const shortcut = shortcutFor(stay, part);
   return (
     <StayRow stay={stay} note={noteFor(stay, part, t, format)} onOpen={useOpenStay()}>
-      {shortcut === 'scan' ? (
-        <Button
-          compact
-          variant="soft"
-          icon="line-scan"
-          label={t('reservations:action.scan')}
-          onPress={() => navigation.navigate('Scan', { reservationId: stay.id })}
-        />
-      ) : (
-        shortcut && <InvoiceShortcut stay={stay} />
+      {shortcut && (
+        <Row gap={8} flexWrap="wrap" alignItems="flex-start">
+          {shortcut === 'scan' ? (
+            <ScanShortcut stay={stay} today={today} />
+          ) : (
+            <InvoiceShortcut stay={stay} today={today} />
+          )}
+        </Row>
       )}
     </StayRow>
   );

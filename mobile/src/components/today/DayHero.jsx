@@ -5,15 +5,11 @@ import { Hero, Icon, Row, Stack, Text, useFormat } from '../index.js';
 
 const PART_ICONS = { arrivals: 'login', departures: 'logout', inHouse: 'bed-outline' };
 
-export function DayHero({ today, businessName, agenda, trailing }) {
+export function DayHero({ today, agenda, trailing }) {
   const { t } = useTranslation('today');
   const format = useFormat();
   return (
-    <Hero
-      overline={businessName}
-      title={t('common:tabs.Today')}
-      subtitle={format.date(today, 'long')}
-      trailing={trailing}>
+    <Hero overline={format.date(today, 'long')} title={t('common:tabs.Today')} trailing={trailing}>
       <Row gap={6} alignItems="stretch" marginHorizontal={-4}>
         {Object.entries(PART_ICONS).map(([part, icon]) => (
           <Stack

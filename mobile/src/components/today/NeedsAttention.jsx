@@ -70,8 +70,8 @@ export function NeedsAttention({ needs }) {
   const describe = (stay) =>
     [
       stayTitle(stay),
-      findById(units, stay.unitId).name,
       format.range(stay.checkIn, stay.checkOut, 'short'),
+      findById(units, stay.unitId).name,
     ].join(' · ');
 
   function rowsFor({ kind, stays }) {

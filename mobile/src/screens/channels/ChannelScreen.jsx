@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ChannelLog } from '../../components/channels/ChannelLog';
 import { ChannelStatus, lastSyncText, unitNamesOf } from '../../components/channels/ChannelStatus';
 import { ExportCard } from '../../components/channels/ExportCard';
-import { SetupNotices } from '../../components/channels/SetupNotices';
+import { SetupNotice } from '../../components/channels/SetupNotice';
 import { SyncButton } from '../../components/channels/SyncButton';
 import {
   Button,
@@ -21,13 +21,9 @@ import {
 import { channelActions } from '../../store/channelsActions.js';
 import { useCatalog, useRecord } from '../../store/index.js';
 
-export function ChannelScreen({
-  navigation,
-  route: {
-    params: { id },
-  },
-}) {
+export function ChannelScreen({ navigation, route }) {
   const { t } = useTranslation('channels');
+  const { id } = route.params;
   const { units } = useCatalog();
   const channel = useRecord('channels', id);
   if (!channel) {
@@ -68,8 +64,12 @@ export function ChannelScreen({
         {found && <FactRow label={t('found.bookings')} value={String(found.bookings)} />}
         {found && <FactRow label={t('found.blocks')} value={String(found.blocks)} />}
       </Card>
-      {channel.exportUrl && <ExportCard channel={channel} />}
-      <SetupNotices channels={[channel]} />
+      {channel.exportUrl && (
+        <>
+          <SetupNotice needs="exportsReachable" />
+          <ExportCard channel={channel} />
+        </>
+      )}
       <ChannelLog channels={[channel]} />
       <Button variant="destructive" label={t('remove.action')} onPress={remove} />
     </Screen>

@@ -4,9 +4,17 @@ import { useTranslation } from 'react-i18next';
 
 import { ChannelLog } from '../../components/channels/ChannelLog';
 import { ChannelStatus, lastSyncText, unitNamesOf } from '../../components/channels/ChannelStatus';
-import { SetupNotices } from '../../components/channels/SetupNotices';
+import { SetupNotice } from '../../components/channels/SetupNotice';
 import { SyncButton } from '../../components/channels/SyncButton';
-import { Button, choose, ListRow, RowCard, Screen, Section } from '../../components/index.js';
+import {
+  Button,
+  choose,
+  EmptyState,
+  ListRow,
+  RowCard,
+  Screen,
+  Section,
+} from '../../components/index.js';
 import { BookingEngineCard } from '../../components/website/BookingEngineCard';
 import { useCatalog, useRecords } from '../../store/index.js';
 
@@ -38,7 +46,7 @@ export function ChannelsScreen({ navigation }) {
       icon={channel.fault ? 'alert-circle-outline' : ICONS[channel.protocol]}
       tone={channel.fault ? 'bad' : 'brand'}
       title={`${channel.name} · ${unitNamesOf(channel, units)}`}
-      subtitle={`${t(`status.${channel.status}`)} · ${lastSyncText(channel.lastSyncAt, t)}`}
+      subtitle={`${t(`status.${channel.status}`)}\n${lastSyncText(channel.lastSyncAt, t)}`}
       onPress={() => navigation.navigate('Channel', { id: channel.id })}
     />
   );
@@ -56,12 +64,16 @@ export function ChannelsScreen({ navigation }) {
     <Screen title={t('title')} footer={hasAny ? <SyncButton channels={channels} /> : connectButton}>
       <Section
         title={t('kind.channelManager')}
-        hint={managers.length === 0 ? t('empty') : undefined}
         action={<ChannelStatus status={overallStatus(managers)} />}>
-        {managers.length > 0 && <RowCard>{managers.map(rowOf)}</RowCard>}
+        <RowCard>
+          {managers.length > 0 ? (
+            managers.map(rowOf)
+          ) : (
+            <EmptyState icon={ICONS.ical} title={t('emptyTitle')} message={t('empty')} />
+          )}
+        </RowCard>
       </Section>
       {hasAny && connectButton}
-      <SetupNotices channels={channels} />
       {engines.length > 0 && (
         <Section
           title={t('kind.bookingEngine')}
@@ -71,6 +83,7 @@ export function ChannelsScreen({ navigation }) {
       )}
       <BookingEngineCard />
       {hasAny && <ChannelLog channels={channels} limit={LOG_ENTRIES} />}
+      {hasAny && <SetupNotice needs="mailSetUp" />}
     </Screen>
   );
 }

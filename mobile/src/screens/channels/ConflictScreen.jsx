@@ -1,46 +1,43 @@
-import { findById, obstaclesTo } from '@rentals/engine';
+import { obstaclesTo } from '@rentals/engine';
 import { useTranslation } from 'react-i18next';
 
 import { ConflictParty } from '../../components/channels/ConflictParty';
-import { Button, EmptyState, Row, Screen, Text } from '../../components/index.js';
-import { useCatalog, useOccupants, useRecord } from '../../store/index.js';
+import { Button, EmptyState, Screen, Stack, Text } from '../../components/index.js';
+import { useOccupants, useRecord } from '../../store/index.js';
 
 function Parties({ stay }) {
   const occupants = useOccupants({ from: stay.checkIn, to: stay.checkOut });
-  return obstaclesTo(stay, occupants).map((other) => (
-    <Row key={other.id} gap={8} alignItems="stretch">
-      <ConflictParty party={other} />
-      <ConflictParty party={stay} />
-    </Row>
-  ));
+  return (
+    <Stack gap={8}>
+      {[stay, ...obstaclesTo(stay, occupants)].map((party) => (
+        <ConflictParty key={party.id} party={party} />
+      ))}
+    </Stack>
+  );
 }
 
 export function ConflictScreen({ navigation, route }) {
   const { t } = useTranslation('channels');
-  const { units } = useCatalog();
   const stay = useRecord('reservations', route.params.id);
 
-  return (
-    <Screen
-      title={t('conflict.title')}
-      overline={stay?.conflict ? findById(units, stay.unitId).name : undefined}>
-      {stay?.conflict ? (
-        <>
-          <Text>{t('conflict.hint')}</Text>
-          <Parties stay={stay} />
-        </>
-      ) : (
+  if (!stay?.conflict) {
+    return (
+      <Screen
+        title={t('conflict.title')}
+        footer={<Button label={t('common:done')} onPress={() => navigation.popTo('Tabs')} />}>
         <EmptyState
           icon="check-circle-outline"
+          tone="good"
           title={t('conflict.solved')}
-          message={t('conflict.solvedHint')}>
-          <Button
-            variant="main"
-            label={t('common:done')}
-            onPress={() => navigation.popTo('Tabs')}
-          />
-        </EmptyState>
-      )}
+          message={t('conflict.solvedHint')}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen title={t('conflict.title')}>
+      <Text>{t('conflict.hint')}</Text>
+      <Parties stay={stay} />
     </Screen>
   );
 }

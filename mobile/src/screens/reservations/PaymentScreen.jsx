@@ -22,17 +22,18 @@ import {
 } from '../../components/reservations/form/paymentValues.js';
 import { RemoveButton } from '../../components/reservations/RemoveButton';
 import { WithRecord } from '../../components/reservations/WithRecord';
-import { actions, useCatalog } from '../../store/index.js';
+import { actions, useCatalog, useRecordsOf } from '../../store/index.js';
 
 function PaymentForm({ stay, payment }) {
   const { t } = useTranslation('reservations');
   const navigation = useNavigation();
   const timeZone = ownerTimeZone(useCatalog());
+  const earlier = useRecordsOf('payments', stay.id);
   const [opened] = useState(payment);
   const [id] = useState(() => payment?.id ?? newId());
   const form = useSchemaForm({
     schema: typedPaymentSchema,
-    defaultValues: paymentValues(stay, payment, timeZone),
+    defaultValues: paymentValues(stay, payment, { earlier, timeZone }),
   });
   const kinds = [
     { value: false, label: t('payment.payment') },

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { WithRecord } from '../../components/reservations/WithRecord';
+import { countEntered } from '../../components/scan/party.js';
 import { Review } from '../../components/scan/Review';
 import { Viewfinder } from '../../components/scan/Viewfinder';
 import { useRecordsOf } from '../../store/index.js';
@@ -10,11 +11,13 @@ import { useRecordsOf } from '../../store/index.js';
 /** Goes through a party, from the camera to the form and back. Each step starts afresh. */
 function PartyScan({ stay }) {
   const { t } = useTranslation('scan');
-  const documents = useRecordsOf('guests', stay.id).filter((guest) => guest.docNumber).length;
+  const number = countEntered(useRecordsOf('guests', stay.id)) + 1;
+  const party = stay.adults + stay.children;
+  const progress = t(number <= party ? 'guestOf' : 'guest', { number, party });
   const [{ turn, result, problem, typing }, setStep] = useState({ turn: 0 });
   const go = (step) => setStep((last) => ({ ...step, turn: last.turn + 1 }));
   const shared = {
-    subtitle: documents > 0 ? t('documents', { count: documents }) : stayTitle(stay),
+    subtitle: number === 1 ? `${progress} · ${stayTitle(stay)}` : progress,
     onRead: (read) => go({ result: read, problem }),
   };
 
@@ -31,7 +34,7 @@ function PartyScan({ stay }) {
     <Review
       key={turn}
       {...shared}
-      reservationId={stay.id}
+      stay={stay}
       result={result}
       problem={problem}
       onNext={() => go({ problem })}

@@ -5,8 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { SectionList } from 'react-native';
 
 import {
-  Card,
-  EmptyState,
   IconButton,
   Screen,
   Stack,
@@ -18,15 +16,15 @@ import { ConnectionBanner } from '../../components/sync/ConnectionBanner';
 import { AgendaRow } from '../../components/today/AgendaRow';
 import { DayHero } from '../../components/today/DayHero';
 import { NeedsAttention } from '../../components/today/NeedsAttention';
+import { QuietDay } from '../../components/today/QuietDay';
 import { useLocalToday } from '../../components/today/useLocalToday.js';
-import { actions, useOpenReservations, useOwner, useToday } from '../../store/index.js';
+import { actions, useOpenReservations, useToday } from '../../store/index.js';
 import { sizes } from '../../theme/index.js';
 
 const UPCOMING_SHOWN = 3;
 
 export function TodayScreen({ navigation }) {
   const { t } = useTranslation('today');
-  const owner = useOwner();
   const today = useToday();
   const todayOf = useLocalToday();
   const stays = useOpenReservations();
@@ -43,7 +41,6 @@ export function TodayScreen({ navigation }) {
       <ConnectionBanner />
       <DayHero
         today={today}
-        businessName={owner?.businessName}
         agenda={agenda}
         trailing={
           <IconButton
@@ -56,13 +53,7 @@ export function TodayScreen({ navigation }) {
       />
       <NeedsAttention needs={needs} />
       {agenda.arrivals.length + agenda.departures.length === 0 && (
-        <Card padding={0}>
-          <EmptyState
-            icon="coffee-outline"
-            title={t('empty')}
-            message={stays.length === 0 && t('emptyMessage')}
-          />
-        </Card>
+        <QuietDay hasStays={stays.length > 0} />
       )}
     </Stack>
   );
@@ -77,7 +68,9 @@ export function TodayScreen({ navigation }) {
             {t(`part.${section.key}`)}
           </Text>
         )}
-        renderItem={({ item, section }) => <AgendaRow stay={item} part={section.key} />}
+        renderItem={({ item, section }) => (
+          <AgendaRow stay={item} part={section.key} today={todayOf(item.unitId)} />
+        )}
         stickySectionHeadersEnabled={false}
         initialNumToRender={8}
         windowSize={5}

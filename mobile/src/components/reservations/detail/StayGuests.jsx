@@ -5,7 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { useRecordsOf } from '../../../store/index.js';
 import { Button, ListRow, Pill, RowCard, Section } from '../../index.js';
 
-const leadFirst = (a, b) => b.isLead - a.isLead;
+/** The lead guest, then the oldest first, so that the order is the same on every device. */
+const rankOf = ({ isLead, birthDate, id }) => `${isLead ? 0 : 1} ${birthDate ?? '9999'} ${id}`;
+const inPartyOrder = (a, b) => (rankOf(a) < rankOf(b) ? -1 : 1);
 
 function documentText({ docType, docNumber, nationality }, t) {
   if (!docNumber) return t('guest.noDocument');
@@ -15,7 +17,7 @@ function documentText({ docType, docNumber, nationality }, t) {
 export function StayGuests({ stay, today, offersScan }) {
   const { t } = useTranslation('reservations');
   const navigation = useNavigation();
-  const guests = [...useRecordsOf('guests', stay.id)].sort(leadFirst);
+  const guests = [...useRecordsOf('guests', stay.id)].sort(inPartyOrder);
   const reservationId = stay.id;
   const party = stay.adults + stay.children;
   const hasExpired = ({ docExpiry }) => docExpiry && docExpiry < today && today <= stay.checkOut;

@@ -26,7 +26,7 @@ function useHistory(id, version) {
     return () => void (isCurrent = false);
   }, [id, version, online, attempt]);
 
-  return { ...history, retry: online ? () => setAttempt(attempt + 1) : null };
+  return { ...history, online, retry: () => setAttempt(attempt + 1) };
 }
 
 function Entry({ entry }) {
@@ -46,14 +46,15 @@ function Entry({ entry }) {
 
 export function StayHistory({ id, version }) {
   const { t } = useTranslation('reservations');
-  const { entries, error, retry } = useHistory(id, version);
+  const { entries, error, online, retry } = useHistory(id, version);
   const [showsAll, setShowsAll] = useState(false);
   const shown = showsAll ? entries : entries?.slice(0, ENTRIES_AT_FIRST);
+  const waiting = error ? errorText(error) : t('common:loading');
 
   return (
     <Section title={t('history.title')}>
       <Card gap={12} role="group" aria-label={t('history.title')}>
-        {!entries && <Text color="ink-soft">{error ? errorText(error) : t('common:loading')}</Text>}
+        {!entries && <Text color="ink-soft">{online ? waiting : t('history.offline')}</Text>}
         {shown?.map((entry) => (
           <Entry key={entry.id} entry={entry} />
         ))}
@@ -65,7 +66,7 @@ export function StayHistory({ id, version }) {
             onPress={() => setShowsAll(true)}
           />
         )}
-        {error && retry && (
+        {error && online && (
           <Button compact variant="soft" label={t('common:retry')} onPress={retry} />
         )}
       </Card>

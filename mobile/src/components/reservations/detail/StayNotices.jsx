@@ -1,13 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useRecord } from '../../../store/index.js';
 import { StayToBlock } from '../../channels/StayToBlock';
 import { Button, Notice } from '../../index.js';
+import { InvoiceNotice } from '../../invoices/InvoiceNotice';
 
 /** What must be known about a stay before anything else, each with the way onward. */
 export function StayNotices({ stay }) {
   const { t } = useTranslation('reservations');
   const navigation = useNavigation();
+  const invoice = useRecord('invoices', stay.invoiceId);
   return (
     <>
       {stay.conflict && (
@@ -20,6 +23,7 @@ export function StayNotices({ stay }) {
           />
         </Notice>
       )}
+      {invoice && <InvoiceNotice invoice={invoice} reservation={stay} />}
       {stay.rebookedAs && (
         <Notice message={t('detail.rebooked')}>
           <Button

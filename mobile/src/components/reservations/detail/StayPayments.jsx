@@ -27,7 +27,7 @@ function Balance({ balance }) {
   );
 }
 
-export function StayPayments({ stay }) {
+export function StayPayments({ stay, offersPayment }) {
   const { t } = useTranslation('reservations');
   const format = useFormat();
   const navigation = useNavigation();
@@ -58,7 +58,7 @@ export function StayPayments({ stay }) {
           {balance !== null && <Balance balance={balance} />}
         </Stack>
       </RowCard>
-      {!stay.rebookedAs && (
+      {offersPayment && (
         <Button variant="outline" icon="cash-plus" label={t('action.pay')} onPress={() => open()} />
       )}
     </Section>

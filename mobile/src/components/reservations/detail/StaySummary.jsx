@@ -1,22 +1,24 @@
-import { countNights, findById, propertyOf } from '@rentals/engine';
+import { countNights, findById, holdsNights, propertyOf } from '@rentals/engine';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
 import { useCatalog } from '../../../store/index.js';
 import { Button, Card, Divider, Icon, Row, Stack, Text, useFormat } from '../../index.js';
+import { balanceText } from '../balanceText.js';
 
-function StayEnd({ label, date, time }) {
+function StayEnd({ label, date, time, today }) {
   const format = useFormat();
+  const year = date.slice(0, 4);
   return (
     <Stack flex={1} gap={2}>
       <Text variant="caption" color="on-hero-soft">
-        {label}
+        {today.startsWith(year) ? label : `${label} ${year}`}
       </Text>
       <Text variant="heading" role={undefined} color="on-hero">
-        {format.date(date, 'withWeekday')}
+        {format.date(date, 'short')}
       </Text>
       <Text variant="caption" color="on-hero-soft">
-        {date.slice(0, 4)} · {time}
+        {format.date(date, 'weekday')} · {time}
       </Text>
     </Stack>
   );
@@ -39,7 +41,7 @@ function partyText({ adults, children, childAges }, t) {
   return parts.join(', ');
 }
 
-export function StaySummary({ stay }) {
+export function StaySummary({ stay, today }) {
   const { t } = useTranslation('reservations');
   const catalog = useCatalog();
   const property = propertyOf(catalog, stay.unitId);
@@ -55,17 +57,28 @@ export function StaySummary({ stay }) {
 
   return (
     <Card variant="hero" gap={12}>
-      <Text variant="overline" color="on-hero-warm">
+      <Text variant="overline" color="on-hero-warm" numberOfLines={2}>
         {findById(catalog.units, stay.unitId).name} · {property.name}
       </Text>
       <Row gap={12} alignItems="flex-start">
-        <StayEnd label={t('form.checkIn')} date={stay.checkIn} time={property.checkInTime} />
-        <StayEnd label={t('form.checkOut')} date={stay.checkOut} time={property.checkOutTime} />
+        <StayEnd
+          label={t('form.checkIn')}
+          date={stay.checkIn}
+          time={property.checkInTime}
+          today={today}
+        />
+        <StayEnd
+          label={t('form.checkOut')}
+          date={stay.checkOut}
+          time={property.checkOutTime}
+          today={today}
+        />
       </Row>
       <Divider backgroundColor="hero-raised" />
       <Row flexWrap="wrap" columnGap={16} rowGap={4}>
         <Fact icon="weather-night">{t('common:nights', { count: countNights(stay) })}</Fact>
         <Fact icon="account-multiple-outline">{partyText(stay, t)}</Fact>
+        {holdsNights(stay) && !stay.priceMissing && <Fact icon="cash">{balanceText(stay, t)}</Fact>}
       </Row>
       {contacts.length > 0 && (
         <Row flexWrap="wrap" gap={8}>

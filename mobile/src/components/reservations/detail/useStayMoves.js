@@ -11,26 +11,29 @@ function termsText(terms, t) {
   return t(terms.free ? 'cancel.free' : 'cancel.tooLate', { date: terms.freeUntil });
 }
 
-/** Checks a stay in, asking first if its lead guest has no document. `scan` opens the scanner. */
+/**
+ * Gives a function that checks a stay in and says whether it did. It asks first if the lead guest,
+ * stored or given, has no document. `scan` opens the scanner.
+ */
 export function useCheckIn(stay, scan) {
   const { t } = useTranslation('reservations');
-  const lead = useRecord('guests', stay.leadGuestId);
-  return async () => {
+  const storedLead = useRecord('guests', stay.leadGuestId);
+  return async (lead = storedLead) => {
     const skipDocument = !lead?.docNumber;
-    const answer =
-      skipDocument &&
-      (await choose({
+    if (skipDocument) {
+      const answer = await choose({
         title: t('checkIn.noDocument'),
         message: t('checkIn.noDocumentMessage'),
         options: [
           { value: 'scan', label: t('action.scan'), icon: 'line-scan' },
           { value: 'skip', label: t('checkIn.skip'), icon: 'debug-step-over' },
         ],
-      }));
-    if (answer === 'scan') scan();
-    else if (answer || !skipDocument) {
-      await actions.changeStatus(stay.id, { status: 'checkedIn', skipDocument });
+      });
+      if (answer === 'scan') scan();
+      if (answer !== 'skip') return false;
     }
+    await actions.changeStatus(stay.id, { status: 'checkedIn', skipDocument });
+    return true;
   };
 }
 
@@ -60,8 +63,16 @@ export function useStayMoves(stay, today) {
 
   return {
     confirmed: () => move('confirmed'),
-    checkedIn: () =>
-      stay.adults === null ? navigation.navigate('PartySize', { id: stay.id }) : checkIn(),
+    async checkedIn() {
+      const question = {
+        title: t('checkIn.early'),
+        message: t('checkIn.earlyMessage', { date: stay.checkIn }),
+        confirmLabel: t('checkIn.now'),
+      };
+      if (today < stay.checkIn && !(await confirm(question))) return;
+      if (stay.adults === null) navigation.navigate('PartySize', { id: stay.id });
+      else await checkIn();
+    },
     checkedOut: () =>
       move(
         'checkedOut',

@@ -17,16 +17,20 @@ const isNegative = (amount) => toCents(amount) < 0n;
 /** The owner types a refund as a plain amount, and gives a day rather than an instant. */
 export const typedPaymentSchema = paymentSchema.extend({ isRefund: flag(false), paidOn: date });
 
-/** A new payment starts as what would settle the stay. For a cancelled one, that is a refund. */
-export function paymentValues(stay, payment, timeZone) {
+/**
+ * A new payment starts as what would settle the stay. For a cancelled one that is a refund, which
+ * goes back the way that the `earlier` payments came.
+ */
+export function paymentValues(stay, payment, { earlier, timeZone }) {
   const open = holdsNights(stay) ? (balanceOf(stay) ?? ZERO) : negate(stay.paidTotal);
   const amount = payment?.amount ?? open;
   const plain = isNegative(amount) ? negate(amount) : amount;
+  const alike = payment ?? (isNegative(open) ? earlier.at(-1) : null);
   return {
     reservationId: stay.id,
     isRefund: isNegative(amount),
     amount: plain === ZERO ? '' : plain,
-    method: payment?.method ?? (stay.source === 'channel' ? 'channel' : 'cash'),
+    method: alike?.method ?? (stay.source === 'channel' ? 'channel' : 'cash'),
     paidOn: dateIn(timeZone, payment?.paidAt ?? Date.now()),
   };
 }
