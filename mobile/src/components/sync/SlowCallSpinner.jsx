@@ -4,7 +4,7 @@ import Spinner from 'react-native-loading-spinner-overlay';
 
 import { useIsBusy } from '../../store/index.js';
 import { useColors } from '../../theme/index.js';
-import { Card, LoadingState, Stack } from '../index.js';
+import { Card, DialogName, LoadingState, Stack } from '../index.js';
 
 const SLOW_MS = 1500;
 
@@ -21,6 +21,7 @@ function SpinnerOnceSlow() {
   return (
     <Spinner visible={isSlow} overlayColor={`${colors.scrim}8C`}>
       <Stack flex={1} alignItems="center" justifyContent="center">
+        <DialogName label={t('slow')} />
         <Card padding={0}>
           <LoadingState message={t('slow')} />
         </Card>
