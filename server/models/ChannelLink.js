@@ -16,8 +16,6 @@ const channelLinkSchema = new mongoose.Schema(
     polledAt: Date,
     lease: String,
     leasedUntil: Date,
-    /** Conflicts that the owner has not been mailed about yet. */
-    unmailed: [String],
     /** The form of availability that the last handshake agreed on, and how far it has been sent. */
     availabilityForm: String,
     sentAvailability: String,

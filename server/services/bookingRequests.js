@@ -1,12 +1,12 @@
 import { changeStatus, derivedId, Refusal } from '#engine';
 import { placeRequest } from '#engine/website/offers.js';
 import { readWebsite } from '#engine/website/record.js';
-import { logger } from '../logger.js';
 import { OpenRequest } from '../models/OpenRequest.js';
 import { Record } from '../models/Record.js';
 import { guestMail, ownerMail } from '../views/site/mails.js';
 import { HOUR, minutesFromNow, now } from './clock.js';
 import { sendMail } from './mail.js';
+import { repeat } from './repeat.js';
 import { fingerprint } from './sealing.js';
 import { write } from './writePath.js';
 
@@ -78,17 +78,5 @@ async function closeFinishedRequests() {
 }
 
 /** Lapses old requests, and passes the owner's answers on, from whichever device they came. */
-export function startRequestJob() {
-  let running = null;
-  function check() {
-    running ??= closeFinishedRequests()
-      .catch((err) => logger.warn({ err }, 'Open booking requests could not be checked'))
-      .finally(() => (running = null));
-  }
-  const timer = setInterval(check, CHECK_EVERY_MS);
-  check();
-  return async () => {
-    clearInterval(timer);
-    await running;
-  };
-}
+export const startRequestJob = () =>
+  repeat(closeFinishedRequests, CHECK_EVERY_MS, 'Open booking requests could not be checked');

@@ -1,10 +1,9 @@
 import { findById, isDate } from '#engine';
 import { withShortcuts } from '#engine/ledger/nested.js';
 import { receiptId, replayChanges } from '#engine/offline/replay.js';
-import { logger } from '../logger.js';
-import { mailConflicts } from './channels/conflictMail.js';
+import { mailConflicts, noteConflicts } from './conflictMail.js';
 import { knowingOccupants, knowingRecords, knowingStayParts } from './readAhead.js';
-import { read, write } from './writePath.js';
+import { write } from './writePath.js';
 
 const isText = (value) => typeof value === 'string';
 
@@ -49,17 +48,15 @@ async function replay(ledger, changes) {
   const stored = await readAhead(ledger, wellFormed);
   const answer = await withShortcuts(ledger, stored, (inner) => replayChanges(inner, changes));
   const written = new Map(ledger.changes().map(({ record }) => [record.id, record]));
-  return { answer, conflicts: await newConflicts(stored, written, wellFormed) };
+  const conflicts = await newConflicts(stored, written, wellFormed);
+  await noteConflicts(ledger.catalog.owner.id, conflicts);
+  return { answer, conflicts };
 }
 
 /** Replays a device's queue in one transaction, and mails the owner about the overlaps it brought. */
-export async function replayQueue(account, changes) {
-  const { answer, conflicts } = await write(account._id, (ledger) => replay(ledger, changes));
-  if (conflicts.length > 0) {
-    // The device does not wait for a mail server.
-    read(account)
-      .then((ledger) => mailConflicts(ledger, conflicts))
-      .catch((err) => logger.error({ err }, 'A conflict could not be mailed'));
-  }
+export async function replayQueue(ownerId, changes) {
+  const { answer, conflicts } = await write(ownerId, (ledger) => replay(ledger, changes));
+  // The device does not wait for a mail server.
+  if (conflicts.length > 0) mailConflicts(ownerId);
   return answer;
 }

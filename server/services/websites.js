@@ -1,9 +1,9 @@
 import { derivedId, Refusal } from '#engine';
 import { asDraft, asPublished, editWebsite, readWebsite } from '#engine/website/record.js';
 import { settings } from '../config.js';
-import { Account } from '../models/Account.js';
 import { Subdomain } from '../models/Subdomain.js';
 import { HOUR, minutesFromNow, now } from './clock.js';
+import { readOwner } from './owners.js';
 import { fingerprint } from './sealing.js';
 import { read, write } from './writePath.js';
 
@@ -56,15 +56,9 @@ export async function previewWebsite(ownerId, input) {
   return { path: `/preview/${previewKey(ownerId, expiresAt)}` };
 }
 
-async function ledgerOf(ownerId) {
-  const account = ownerId && (await Account.findById(ownerId, 'revision epoch').lean());
-  if (!account) throw new Refusal('notFound');
-  return read(account);
-}
-
 /** What the public pages of a `source`, website or engine, are drawn from, if they are switched on. */
 export async function openSite(subdomain, source) {
-  const ledger = await ledgerOf((await Subdomain.findById(subdomain).lean())?.ownerId);
+  const { ledger } = await readOwner((await Subdomain.findById(subdomain).lean())?.ownerId);
   const website = await readWebsite(ledger);
   const isOn = source === 'engine' ? website.engineOn : website.status === 'published';
   if (!isOn) throw new Refusal('notFound');
@@ -73,7 +67,7 @@ export async function openSite(subdomain, source) {
 
 export async function openPreview(key) {
   const [ownerId] = key.split('.');
-  const ledger = await ledgerOf(ownerId);
+  const { ledger } = await readOwner(ownerId);
   const preview = await ledger.get('website-previews', previewIdOf(ownerId));
   const isLive = preview?.expiresAt > now() && key === previewKey(ownerId, preview.expiresAt);
   if (!isLive) throw new Refusal('notFound');

@@ -39,7 +39,7 @@ export const saveChannel = (ownerId, input) =>
       ? await addressFields(ledger, channel, url)
       : {};
     const link = {
-      ...(!saved && { ownerId, polledAt: new Date(), unmailed: [] }),
+      ...(!saved && { ownerId, polledAt: new Date() }),
       ...(!saved && channel.protocol === 'ical' && { exportToken: newExportToken() }),
       ...sealed,
       ...(password && { password: seal(password) }),

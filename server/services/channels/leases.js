@@ -24,18 +24,21 @@ export const takeLease = (filter) =>
 
 export const updateLeased = (link, update) => ChannelLink.updateOne(heldBy(link), update);
 
-/** Runs `work` on a link that was just taken, and gives the link back. */
-export async function holding(link, work) {
+/** Runs `work` on a link that was just taken, and gives it back, after success with more fields. */
+export async function holding(link, work, onSuccess) {
   const renew = () =>
     updateLeased(link, { leasedUntil: leaseEnd() }).catch((err) =>
       logger.warn({ err }, 'Could not renew the lease on a channel'),
     );
   const timer = setInterval(renew, RENEW_MS);
+  let release = UNLEASED;
   try {
-    return await work(link);
+    const result = await work(link);
+    release = { ...UNLEASED, ...onSuccess };
+    return result;
   } finally {
     clearInterval(timer);
-    await updateLeased(link, UNLEASED);
+    await updateLeased(link, release);
   }
 }
 

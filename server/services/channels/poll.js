@@ -6,11 +6,11 @@ import { afterPoll } from '#engine/channels/health.js';
 import { withShortcuts } from '#engine/ledger/nested.js';
 import { logger } from '../../logger.js';
 import { ChannelLink } from '../../models/ChannelLink.js';
+import { mailConflicts, noteConflicts } from '../conflictMail.js';
 import { knowingRecords } from '../readAhead.js';
 import { alpineBitsClient } from './alpinebits/client.js';
 import { sendAvailability } from './availability.js';
 import { exportUrlOf } from './calendarExport.js';
-import { mailConflicts } from './conflictMail.js';
 import { callChannel, requireOk } from './http.js';
 import { readCalendarOnce } from './ical/recentCalendars.js';
 import { holding, takeLease, updateLeased, writeLeased } from './leases.js';
@@ -25,11 +25,9 @@ const WAITS = 400;
  */
 const commit = (link, apply) =>
   writeLeased(link, async (ledger, channel) => {
-    const outcome = await apply(ledger, channel);
-    const { conflicts = [], fields } = outcome;
-    if (conflicts.length > 0)
-      await updateLeased(link, { $addToSet: { unmailed: { $each: conflicts } } });
-    const polled = { ...channel, ...fields, exportUrl: exportUrlOf(link) };
+    const outcome = { conflicts: [], ...(await apply(ledger, channel)) };
+    await noteConflicts(link.ownerId, outcome.conflicts);
+    const polled = { ...channel, ...outcome.fields, exportUrl: exportUrlOf(link) };
     return { ...outcome, channel: ledger.put('channels', afterPoll(polled, outcome, ledger.now)) };
   });
 
@@ -91,22 +89,17 @@ async function pollMessages(link, { channel }) {
 
 const POLLS = { ical: pollCalendar, alpinebits: pollMessages };
 
+async function poll(link) {
+  const before = await channelOf(link);
+  const { channel, conflicts } = await POLLS[before.channel.protocol](link, before).catch((error) =>
+    commitFault(link, error, before.channel),
+  );
+  if (conflicts.length > 0) await mailConflicts(link.ownerId);
+  return channel;
+}
+
 /** Polls a channel whose lease was just taken, and gives the channel as that leaves it. */
-export const pollLeased = (leased) =>
-  holding(leased, async (link) => {
-    const polledAt = new Date();
-    const before = await channelOf(link);
-    const { channel } = await POLLS[before.channel.protocol](link, before).catch((error) =>
-      commitFault(link, error, before.channel),
-    );
-    const { unmailed } =
-      (await ChannelLink.findOneAndUpdate({ _id: link._id }, { polledAt }).lean()) ?? {};
-    // After a crash or a mail server's refusal, the next poll sends what is owed.
-    if (unmailed?.length && (await mailConflicts((await channelOf(link)).ledger, unmailed))) {
-      await ChannelLink.updateOne({ _id: link._id }, { $pullAll: { unmailed } });
-    }
-    return channel;
-  });
+export const pollLeased = (leased) => holding(leased, poll, { polledAt: new Date() });
 
 /** Sends availability for a channel whose lease was just taken. */
 export const pushLeased = (leased) =>

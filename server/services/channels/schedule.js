@@ -2,6 +2,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 
 import { settings } from '../../config.js';
 import { logger } from '../../logger.js';
+import { repeat } from '../repeat.js';
 import { channelsBehind } from './availability.js';
 import { takeLease } from './leases.js';
 import { pollLeased, pushLeased } from './poll.js';
@@ -16,11 +17,9 @@ const SLOW_MS = 500;
  * read from the database, so it survives restarts and any number of processes can share the work.
  */
 export function startChannelSchedule() {
-  const stopping = new AbortController();
-  const { signal } = stopping;
   const places = new Set();
 
-  async function start(filter, work) {
+  async function start(filter, work, signal) {
     while (places.size >= AT_ONCE) await Promise.race(places);
     const link = !signal.aborted && (await takeLease(filter));
     if (!link) return false;
@@ -33,27 +32,22 @@ export function startChannelSchedule() {
     return true;
   }
 
-  async function startPolls() {
+  async function startPolls(signal) {
     const due = { polledAt: { $lte: new Date(Date.now() - settings.syncMinutes * 60_000) } };
-    while (await start(due, pollLeased));
+    while (await start(due, pollLeased, signal));
   }
 
-  async function startPushes() {
-    for (const _id of await channelsBehind()) await start({ _id }, pushLeased);
+  async function startPushes(signal) {
+    for (const _id of await channelsBehind()) await start({ _id }, pushLeased, signal);
   }
 
-  async function repeat(round) {
-    while (!signal.aborted) {
-      await round().catch((err) => logger.warn({ err }, 'Could not look for channels to sync'));
-      await pause(LOOK_MS, null, { signal }).catch(() => {});
-    }
-  }
-
-  const rounds = [startPushes, ...(settings.syncMinutes > 0 ? [startPolls] : [])].map(repeat);
+  const rounds = [startPushes, ...(settings.syncMinutes > 0 ? [startPolls] : [])];
+  const stops = rounds.map((round) =>
+    repeat(round, LOOK_MS, 'Could not look for channels to sync'),
+  );
   // A poll that is cut short changes nothing, so stopping waits for no slow site.
   return async () => {
-    stopping.abort();
-    await Promise.all(rounds);
+    await Promise.all(stops.map((stop) => stop()));
     await Promise.all(places);
   };
 }
