@@ -19,6 +19,7 @@ const SPELLED_OUT = lettersOf(
 const NOT_ASCII = /[^ -~]/g;
 const MARKS_AND_APOSTROPHES = /[\u0300-\u036f'’`´ʼ]/g;
 const PHONE_NUMBER = /^[+(]*\d[\d\s()/-]{4,}$/;
+const BATCH_SIZE = 200;
 
 const swap = (text, letters) => text.replace(NOT_ASCII, (letter) => letters[letter] ?? letter);
 
@@ -41,8 +42,8 @@ const contracted = (text) => text.replace(/([aou])e|(d)j/g, '$1$2');
 
 const digitsOf = (phone) => phone.replace(/\D/g, '');
 
-/** All that a stay can be found by. It is worked out once, and can be asked for ahead of a search. */
-export const searchTextOf = derivedOnce(({ leadGuest, siteName }) => {
+/** All that a stay can be found by. */
+const searchTextOf = derivedOnce(({ leadGuest, siteName }) => {
   const names = spellingsOf(
     `${leadGuest.firstName} ${leadGuest.lastName}`.trim() || (siteName ?? ''),
   );
@@ -66,15 +67,34 @@ function holdsAll(text, words) {
   return true;
 }
 
-/** A list's texts side by side: looking each one up would cost more than searching it. */
-export const searchTextsOf = derivedOnce((reservations) => reservations.map(searchTextOf));
+const batchesOf = derivedOnce((stays) =>
+  Array.from({ length: Math.ceil(stays.length / BATCH_SIZE) }, (_, n) =>
+    stays.slice(n * BATCH_SIZE, (n + 1) * BATCH_SIZE),
+  ),
+);
 
-/** The stays whose lead guest's name or phone number holds every word of the query. */
-export function searchStays(reservations, query) {
+/** One look at a batch's `joined` texts rules out most batches, far quicker than a look at `each`. */
+const textsOf = derivedOnce((batch) => {
+  const each = batch.map(searchTextOf);
+  return { each, joined: each.join(' ') };
+});
+
+/** Does ahead, a little with each step, the work that the first search of a list would have to. */
+export function* prepareSearch(reservations) {
+  for (const batch of batchesOf(reservations)) yield textsOf(batch);
+}
+
+/** The first `limit` stays whose lead guest's name or phone number holds every word of the query. */
+export function searchStays(reservations, query, limit = Infinity) {
   const words = wordsOf(query.trim());
-  if (words.length === 0) return reservations;
-  const texts = searchTextsOf(reservations);
-  return reservations.filter((_, index) => holdsAll(texts[index], words));
+  if (words.length === 0) return reservations.slice(0, limit);
+  const found = [];
+  for (const batch of batchesOf(reservations)) {
+    const { each, joined } = textsOf(batch);
+    if (holdsAll(joined, words)) found.push(...batch.filter((_, n) => holdsAll(each[n], words)));
+    if (found.length >= limit) break;
+  }
+  return found.slice(0, limit);
 }
 
 /** An empty list of choices lets all through. A stay is in a date range if any of its days is. */

@@ -54,6 +54,21 @@ test('any name is found by itself', () => {
   fc.assert(fc.property(name, name, found), { seed: 7, numRuns: 500 });
 });
 
+test('a long list gives what each stay gives alone, in order and up to the limit', () => {
+  const [firsts, lasts] = [0, 1].map((part) => FOUND_BY.map((names) => names[part]));
+  const stays = Array.from({ length: 1000 }, (_, n) =>
+    stayOf(firsts[Math.floor(n / 90)], lasts[n % 7], `091 555 ${n}`),
+  );
+  const word = fc.constantFrom('', 'a', 'ana', 'novak', 'muller', 'đ', 'olga', '5999', 'nobody');
+  const agrees = (words, limit) => {
+    const query = words.join(' ');
+    const alone = stays.filter((stay) => finds(stay, query));
+    assert.deepEqual(searchStays(stays, query, limit), alone.slice(0, limit));
+  };
+  const limit = fc.constantFrom(1, 30, 250, undefined);
+  fc.assert(fc.property(fc.array(word, { maxLength: 2 }), limit, agrees), { seed: 7, numRuns: 60 });
+});
+
 test('filters by status, source and a range that includes both ends', () => {
   const stays = [
     { status: 'pending', source: 'website', checkIn: '2027-07-01', checkOut: '2027-07-05' },

@@ -5,6 +5,8 @@ import { corners, lifts } from '../theme/index.js';
 import { Divider, Row, Stack } from './layout';
 import { Text } from './Text';
 
+const LONG_TITLE = 24;
+
 export const Card = styled(Stack, {
   padding: 16,
   gap: 16,
@@ -41,11 +43,11 @@ export function Hero({ overline, title, subtitle, trailing, children }) {
       <Row gap={12} alignItems="flex-start">
         <Stack flex={1} gap={4}>
           {overline ? (
-            <Text variant="overline" color="on-hero-warm">
+            <Text variant="overline" color="on-hero-warm" numberOfLines={2}>
               {overline}
             </Text>
           ) : null}
-          <Text variant="title" color="on-hero">
+          <Text variant={title.length > LONG_TITLE ? 'heading' : 'title'} color="on-hero">
             {title}
           </Text>
           {subtitle ? <Text color="on-hero-soft">{subtitle}</Text> : null}
@@ -60,13 +62,13 @@ export function Hero({ overline, title, subtitle, trailing, children }) {
 export function Section({ title, hint, action, children }) {
   return (
     <Stack gap={12} marginTop={4}>
-      <Row gap={12} paddingLeft={4}>
-        <Stack flex={1} gap={2}>
+      <Stack gap={2} paddingLeft={4}>
+        <Row columnGap={12} rowGap={4} flexWrap="wrap" justifyContent="space-between">
           <Text variant="heading">{title}</Text>
-          {hint ? <Text variant="caption">{hint}</Text> : null}
-        </Stack>
-        {action}
-      </Row>
+          {action}
+        </Row>
+        {hint ? <Text variant="caption">{hint}</Text> : null}
+      </Stack>
       {children}
     </Stack>
   );

@@ -1,16 +1,19 @@
 import Glyph from '@expo/vector-icons/MaterialCommunityIcons';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { corners, useColors } from '../theme/index.js';
 import { Stack } from './layout';
+import { PlainView } from './plain';
 
-export function Icon({ name, size = 22, color = 'ink' }) {
+export const Icon = memo(function Icon({ name, size = 22, color = 'ink' }) {
   const colors = useColors();
   return (
-    <Stack aria-hidden width={size} height={size} alignItems="center" justifyContent="center">
+    <PlainView aria-hidden style={[styles.box, { width: size, height: size }]}>
       <Glyph name={name} size={size} color={colors[color]} />
-    </Stack>
+    </PlainView>
   );
-}
+});
 
 export function IconChip({ name, tone = 'brand', size = 42 }) {
   return (
@@ -25,3 +28,5 @@ export function IconChip({ name, tone = 'brand', size = 42 }) {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ box: { alignItems: 'center', justifyContent: 'center' } });

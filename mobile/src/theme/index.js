@@ -1,4 +1,6 @@
+import { derivedOnce } from '@rentals/engine';
 import { createFont, createTamagui, useThemeName } from '@tamagui/core';
+import { StyleSheet } from 'react-native';
 
 import { palettes } from './palettes.js';
 import { typeface } from './typeface';
@@ -39,3 +41,19 @@ export const tamaguiConfig = createTamagui({
 
 /** The palette in use, for parts that take a colour value instead of its name. */
 export const useColors = () => palettes[useThemeName()];
+
+const eachColor = (palette, property) =>
+  StyleSheet.create(
+    Object.fromEntries(
+      Object.entries(palette).map(([name, color]) => [name, { [property]: color }]),
+    ),
+  );
+
+const paletteStyles = derivedOnce((palette) => ({
+  ink: eachColor(palette, 'color'),
+  ground: eachColor(palette, 'backgroundColor'),
+  edge: eachColor(palette, 'borderColor'),
+}));
+
+/** A ready-made style for each colour, as `ink.warm` or `ground.card`. These draw much faster. */
+export const usePaletteStyles = () => paletteStyles(useColors());

@@ -1,29 +1,40 @@
 import { addAmounts, countNights, negate, ZERO } from '@rentals/engine';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Button, Divider, FactRow, Row, Stack, Text, useFormat } from '../index.js';
+import { usePaletteStyles } from '../../theme/index.js';
+import { Button, FactRow, Text, useFormat } from '../index.js';
+import { PlainView } from '../plain';
 
 const NIGHTS_AT_FIRST = 7;
 
 const listed = (...parts) => parts.filter(Boolean).join(' · ');
 
-function EachNight({ nights }) {
+const Night = memo(function Night({ date, price, season, weekend }) {
   const { t } = useTranslation('reservations');
   const format = useFormat();
+  return (
+    <PlainView style={styles.night}>
+      <Text variant="caption">
+        {listed(format.date(date, 'withWeekday'), season, weekend && t('price.weekend'))}
+      </Text>
+      <Text variant="caption" style={styles.amount}>
+        {format.money(price)}
+      </Text>
+    </PlainView>
+  );
+});
+
+function EachNight({ nights }) {
+  const { t } = useTranslation('reservations');
+  const { edge } = usePaletteStyles();
   const [showsAll, setShowsAll] = useState(false);
   const shown = showsAll ? nights : nights.slice(0, NIGHTS_AT_FIRST);
   return (
-    <Stack gap={4} paddingLeft={12} borderLeftWidth={2} borderColor="price-line">
-      {shown.map(({ date, price, season, weekend }) => (
-        <Row key={date} gap={12} justifyContent="space-between">
-          <Text variant="caption">
-            {listed(format.date(date, 'withWeekday'), season, weekend && t('price.weekend'))}
-          </Text>
-          <Text variant="caption" style={{ flexShrink: 0 }}>
-            {format.money(price)}
-          </Text>
-        </Row>
+    <PlainView style={[styles.nights, edge['price-line']]}>
+      {shown.map((night) => (
+        <Night key={night.date} {...night} />
       ))}
       {shown.length < nights.length && (
         <Button
@@ -33,7 +44,7 @@ function EachNight({ nights }) {
           onPress={() => setShowsAll(true)}
         />
       )}
-    </Stack>
+    </PlainView>
   );
 }
 
@@ -41,6 +52,7 @@ function EachNight({ nights }) {
 export function PriceBreakdown({ stay }) {
   const { t } = useTranslation('reservations');
   const { money, percent } = useFormat();
+  const { ground } = usePaletteStyles();
   const { price, extras } = stay;
   const { promotion } = price;
   const vatNote = ({ includesTax, taxRate }) => includesTax && taxRate > 0 && t('price.withVat');
@@ -75,7 +87,7 @@ export function PriceBreakdown({ stay }) {
           value={money(extra.amount)}
         />
       ))}
-      <Divider backgroundColor="price-line" />
+      <PlainView style={[styles.rule, ground['price-line']]} />
       {hasMoreThanNights && (
         <FactRow
           label={t('price.beforeTax')}
@@ -94,3 +106,10 @@ export function PriceBreakdown({ stay }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  nights: { gap: 4, paddingLeft: 12, borderLeftWidth: 2 },
+  night: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 12 },
+  amount: { flexShrink: 0 },
+  rule: { height: 1 },
+});

@@ -1,8 +1,10 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { corners, useColors } from '../../theme/index.js';
+import { corners, usePaletteStyles } from '../../theme/index.js';
 import { Text } from '../index.js';
+import { PlainView } from '../plain';
 
 const SITES = ['airbnb', 'booking', 'vrbo'];
 
@@ -14,15 +16,22 @@ export function sourceColor({ source, siteName }) {
 
 export const sourceName = ({ source, siteName }, t) => siteName || t(`common:source.${source}`);
 
-export function SourceMark({ stay }) {
+const Mark = memo(function Mark(origin) {
   const { t } = useTranslation();
-  const backgroundColor = useColors()[sourceColor(stay)];
+  const { ground } = usePaletteStyles();
   return (
-    <View style={{ flexDirection: 'row', alignItems: 'center', gap: 6, flexShrink: 1 }}>
-      <View style={{ width: 10, height: 10, borderRadius: corners.round, backgroundColor }} />
+    <PlainView style={styles.mark}>
+      <PlainView style={[styles.dot, ground[sourceColor(origin)]]} />
       <Text variant="caption" numberOfLines={1}>
-        {sourceName(stay, t)}
+        {sourceName(origin, t)}
       </Text>
-    </View>
+    </PlainView>
   );
-}
+});
+
+export const SourceMark = ({ stay }) => <Mark source={stay.source} siteName={stay.siteName} />;
+
+const styles = StyleSheet.create({
+  mark: { flexDirection: 'row', alignItems: 'center', gap: 6, flexShrink: 1 },
+  dot: { width: 10, height: 10, borderRadius: corners.round },
+});

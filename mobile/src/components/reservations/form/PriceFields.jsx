@@ -1,26 +1,30 @@
 import { activePlansFor } from '@rentals/engine';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCatalog } from '../../../store/index.js';
 import { Card, FieldFrame, Input, Select, SwitchField, useFormat } from '../../index.js';
+import { useQuote } from './LiveQuote';
 import { useRuleField } from './useRuleField.js';
 
-function RuleField({ as: Control, form, name, problems, hint, ...rest }) {
+function RuleField({ as: Control, form, name, problems, hint, onChange, ...rest }) {
   const field = useRuleField(form, name, problems);
+  const change = (value) => {
+    field.onChange(value);
+    onChange?.(value);
+  };
   return (
     <FieldFrame label={rest.label} hint={hint} error={field.error}>
-      <Control {...field} {...rest} />
+      <Control {...field} onChange={change} {...rest} />
     </FieldFrame>
   );
 }
 
-/** What sets the price of the nights: a plan, a promo code or an agreed sum. */
-export function PriceFields({ form, quote, saved }) {
+const Fields = memo(function Fields({ form, saved, problems, unitId, ratePlanId, reprice }) {
   const { t } = useTranslation('reservations');
   const format = useFormat();
   const catalog = useCatalog();
-  const { unitId, ratePlanId, reprice } = quote.values;
-  const field = { form, problems: quote.problems };
+  const field = { form, problems };
 
   const offered = activePlansFor(catalog, unitId);
   const plans = catalog.ratePlans.filter(
@@ -59,6 +63,7 @@ export function PriceFields({ form, quote, saved }) {
           name="ratePlanId"
           label={t('form.plan')}
           options={options}
+          onChange={(id) => id && form.setValue('agreedPrice', null, { shouldDirty: true })}
         />
       )}
       <RuleField
@@ -79,4 +84,11 @@ export function PriceFields({ form, quote, saved }) {
       />
     </Card>
   );
+});
+
+/** What sets the price of the nights: a plan, a promo code or an agreed sum. */
+export function PriceFields(props) {
+  const { problems, values } = useQuote();
+  const { unitId, ratePlanId, reprice } = values;
+  return <Fields {...props} {...{ problems, unitId, ratePlanId, reprice }} />;
 }

@@ -2,12 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, Icon, problemText, Row, Text } from '../../index.js';
 import { PriceBreakdown } from '../PriceBreakdown';
+import { useQuote } from './LiveQuote';
 
-export function QuoteCard({ quote: { stay, passedOver } }) {
+function Quote() {
   const { t } = useTranslation('reservations');
+  const { stay, passedOver } = useQuote();
   return (
-    <Card variant="price" role="group" aria-label={t('price.breakdown')}>
-      <Text variant="overline">{t('price.breakdown')}</Text>
+    <>
       {!stay && <Text color="ink-soft">{t('price.notYet')}</Text>}
       {stay?.priceMissing && <Text variant="strong">{t('price.missing')}</Text>}
       {stay?.priceMissing === false && <PriceBreakdown stay={stay} />}
@@ -17,6 +18,16 @@ export function QuoteCard({ quote: { stay, passedOver } }) {
           <Text variant="caption">{problemText(reason)}</Text>
         </Row>
       ))}
+    </>
+  );
+}
+
+export function QuoteCard() {
+  const { t } = useTranslation('reservations');
+  return (
+    <Card variant="price" role="group" aria-label={t('price.breakdown')}>
+      <Text variant="overline">{t('price.breakdown')}</Text>
+      <Quote />
     </Card>
   );
 }

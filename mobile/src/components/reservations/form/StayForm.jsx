@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { blockSchema, holdsNights, schemaFor } from '@rentals/engine';
-import { memo, useEffect, useMemo, useRef, useState } from 'react';
+import { memo, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { v4 as newId } from 'uuid';
 
@@ -19,17 +20,17 @@ import { ContactFields, NameFields } from '../GuestFields';
 import { BlockFields } from './BlockFields';
 import { DateRangeFields } from './DateRangeFields';
 import { ExtrasField } from './ExtrasField';
+import { LiveQuote, useQuote } from './LiveQuote';
 import { PartyFields } from './PartyFields';
 import { PriceFields } from './PriceFields';
 import { QuoteCard } from './QuoteCard';
 import { StayFooter } from './StayFooter';
 import { stayChanges } from './stayValues.js';
 import { UnitOffers } from './UnitOffers';
-import { useLiveQuote } from './useLiveQuote.js';
 
 const AT_THE_TOP = ['checkIn', 'checkOut', 'adults', 'children', 'unitId'];
 
-const LeadGuestFields = memo(function LeadGuestFields({ form }) {
+function LeadGuestFields({ form }) {
   const { t } = useTranslation('reservations');
   const fields = { form, prefix: 'leadGuest.' };
   return (
@@ -39,6 +40,61 @@ const LeadGuestFields = memo(function LeadGuestFields({ form }) {
         <ContactFields {...fields} />
       </Card>
     </Section>
+  );
+}
+
+const Dates = memo(function Dates({ form, problems }) {
+  return (
+    <Card>
+      <DateRangeFields form={form} problems={problems} />
+      <PartyFields form={form} problems={problems} />
+    </Card>
+  );
+});
+
+function DatesAndUnit({ form }) {
+  const { problems, offers, closures } = useQuote();
+  return (
+    <>
+      <Dates form={form} problems={problems} />
+      <UnitOffers form={form} problems={problems} offers={offers} closures={closures} />
+    </>
+  );
+}
+
+function Extras(props) {
+  const { problems, values } = useQuote();
+  return <ExtrasField {...props} problems={problems} reprice={values.reprice} />;
+}
+
+/** A refusal belongs to the values that were refused: another unit may end an overlap of the dates. */
+function Recheck({ form: { control, trigger }, isBlock }) {
+  const { values } = useQuote();
+  const { isSubmitted } = useFormState({ control });
+  const recheck = useEffectEvent(() => isSubmitted && trigger());
+  useEffect(() => void recheck(), [values, isBlock]);
+  return null;
+}
+
+const StayFields = memo(function StayFields({ form, saved, isClosed }) {
+  const { t } = useTranslation('reservations');
+  return (
+    <>
+      {!isClosed && <DatesAndUnit form={form} />}
+      <LeadGuestFields form={form} />
+      {!isClosed && (
+        <>
+          <Extras form={form} saved={saved} />
+          <Section title={t('price.title')}>
+            <PriceFields form={form} saved={saved} />
+            <QuoteCard />
+          </Section>
+        </>
+      )}
+      <Card>
+        <TextField form={form} name="notes" variant="multiline" label={t('form.notes')} />
+      </Card>
+    </>
   );
 });
 
@@ -52,14 +108,7 @@ export function StayForm({ purpose, saved, defaultValues }) {
   const [id] = useState(() => (purpose === 'edit' ? saved.id : newId()));
   const [isBlock, setIsBlock] = useState(false);
   const form = useSchemaForm({ schema: isBlock ? blockSchema : schemaFor(saved), defaultValues });
-  const quote = useLiveQuote(form, { id, saved, opened });
   const isClosed = purpose === 'edit' && !holdsNights(saved);
-
-  // A refusal belongs to the values that were refused: another unit may end an overlap of the dates.
-  const { trigger, formState } = form;
-  const wasSubmitted = useRef(false);
-  useEffect(() => void (wasSubmitted.current = formState.isSubmitted));
-  useEffect(() => void (wasSubmitted.current && trigger()), [quote.values, isBlock, trigger]);
 
   async function saveStay(values, status) {
     if (purpose === 'edit') {
@@ -91,55 +140,41 @@ export function StayForm({ purpose, saved, defaultValues }) {
     { value: false, label: t('form.reservation'), icon: 'account-outline' },
     { value: true, label: t('block.close'), icon: 'lock-outline' },
   ];
-  const parts = { form, quote, saved };
-  // `form` is a new object at every keystroke, which would draw every part again.
+  // `form` is a new object each time, which would draw every field again.
   const { control, shownFields, getValues, setValue } = form;
   const fields = useMemo(
     () => ({ control, shownFields, getValues, setValue }),
     [control, shownFields, getValues, setValue],
   );
-  const checked = { form: fields, problems: quote.problems };
 
   return (
-    <Screen
-      title={isBlock ? t('block.close') : t(`form.title.${purpose}`)}
-      subtitle={purpose === 'rebook' && t('form.rebookHint')}
-      scrollRef={scroller}
-      footer={
-        isBlock ? (
-          <SubmitButton form={form} onSubmit={saveBlock} />
+    <LiveQuote form={form} id={id} saved={saved} opened={opened}>
+      <Recheck form={form} isBlock={isBlock} />
+      <Screen
+        title={isBlock ? t('block.close') : t(`form.title.${purpose}`)}
+        subtitle={purpose === 'rebook' && t('form.rebookHint')}
+        scrollRef={scroller}
+        footer={
+          isBlock ? (
+            <SubmitButton form={form} onSubmit={saveBlock} />
+          ) : (
+            <StayFooter
+              form={form}
+              saved={saved}
+              offersConfirm={purpose !== 'edit'}
+              onSave={onSave}
+            />
+          )
+        }>
+        {purpose === 'new' && (
+          <Segmented label={t('form.kind')} options={kinds} value={isBlock} onChange={setIsBlock} />
+        )}
+        {isBlock ? (
+          <BlockFields form={form} />
         ) : (
-          <StayFooter {...parts} offersConfirm={purpose !== 'edit'} onSave={onSave} />
-        )
-      }>
-      {purpose === 'new' && (
-        <Segmented label={t('form.kind')} options={kinds} value={isBlock} onChange={setIsBlock} />
-      )}
-      {isBlock && <BlockFields form={form} />}
-      {!isBlock && !isClosed && (
-        <>
-          <Card>
-            <DateRangeFields {...checked} />
-            <PartyFields {...checked} />
-          </Card>
-          <UnitOffers {...checked} offers={quote.offers} closures={quote.closures} />
-        </>
-      )}
-      {!isBlock && <LeadGuestFields form={fields} />}
-      {!isBlock && !isClosed && (
-        <>
-          <ExtrasField {...checked} saved={saved} reprice={quote.values.reprice} />
-          <Section title={t('price.title')}>
-            <PriceFields {...parts} />
-            <QuoteCard quote={quote} />
-          </Section>
-        </>
-      )}
-      {!isBlock && (
-        <Card>
-          <TextField form={form} name="notes" variant="multiline" label={t('form.notes')} />
-        </Card>
-      )}
-    </Screen>
+          <StayFields form={fields} saved={saved} isClosed={isClosed} />
+        )}
+      </Screen>
+    </LiveQuote>
   );
 }

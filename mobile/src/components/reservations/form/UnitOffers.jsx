@@ -1,5 +1,5 @@
 import { findById, isBookable } from '@rentals/engine';
-import { memo, useMemo, useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCatalog } from '../../../store/index.js';
@@ -32,11 +32,14 @@ function describeOffer(offer, t, format) {
   return t(offer.closedByChannel ? 'offer.closedOnSite' : 'offer.free', { price });
 }
 
+const isFree = (offer) => Boolean(offer.priced) && isBookable(offer);
+
 /** The chosen unit and the first free ones, in their usual order so that none jumps under a thumb. */
-function fewOf(options, chosenId) {
-  const rank = ({ value, free, taken }) => (value === chosenId ? 0 : free ? 1 : taken ? 3 : 2);
-  const few = [...options].sort((a, b) => rank(a) - rank(b)).slice(0, IN_VIEW);
-  return options.filter((option) => few.includes(option));
+function fewOf(offers, chosenId) {
+  const rank = (offer) =>
+    offer.unit.id === chosenId ? 0 : isFree(offer) ? 1 : offer.overlap ? 3 : 2;
+  const few = [...offers].sort((a, b) => rank(a) - rank(b)).slice(0, IN_VIEW);
+  return offers.filter((offer) => few.includes(offer));
 }
 
 /** The unit's field, which says what is free for the dates and party, and at what price. */
@@ -44,25 +47,24 @@ export const UnitOffers = memo(function UnitOffers({ form, offers, closures, pro
   const { t } = useTranslation('reservations');
   const format = useFormat();
   const { units, properties } = useCatalog();
-  const [picking, setPicking] = useState(false);
+  // Null until the picker first opens, so that a hundred units are not described for nothing.
+  const [picking, setPicking] = useState(null);
 
   const unitId = useRuleField(form, 'unitId', problems);
 
-  const options = useMemo(() => {
-    const unpriced = units.filter((unit) => unit.active).map((unit) => ({ unit }));
-    return (offers.length > 0 ? offers : unpriced).map((offer) => {
-      const { id, name, propertyId } = offer.unit;
-      const place = properties.length > 1 && findById(properties, propertyId).name;
-      return {
-        value: id,
-        label: place ? `${name} · ${place}` : name,
-        hint: offer.priced && describeOffer(offer, t, format),
-        free: Boolean(offer.priced) && isBookable(offer),
-        taken: Boolean(offer.overlap),
-      };
-    });
-  }, [offers, units, properties, t, format]);
-  const free = options.filter((option) => option.free).length;
+  const listed =
+    offers.length > 0 ? offers : units.filter((unit) => unit.active).map((unit) => ({ unit }));
+  const free = offers.filter(isFree).length;
+
+  function optionOf(offer) {
+    const { id, name, propertyId } = offer.unit;
+    const place = properties.length > 1 && findById(properties, propertyId)?.name;
+    return {
+      value: id,
+      label: place ? `${name} · ${place}` : name,
+      hint: offer.priced && describeOffer(offer, t, format),
+    };
+  }
 
   return (
     <Section
@@ -70,17 +72,19 @@ export const UnitOffers = memo(function UnitOffers({ form, offers, closures, pro
       hint={offers.length > 1 && t('offer.count', { free, all: offers.length })}>
       <Card padding={8} gap={4}>
         <Stack role="radiogroup" aria-label={t('form.unit')}>
-          {fewOf(options, unitId.value).map((option) => (
-            <OptionRow
-              key={option.value}
-              role="radio"
-              option={option}
-              checked={option.value === unitId.value}
-              onPress={() => unitId.onChange(option.value)}
-            />
-          ))}
+          {fewOf(listed, unitId.value)
+            .map(optionOf)
+            .map((option) => (
+              <OptionRow
+                key={option.value}
+                role="radio"
+                option={option}
+                checked={option.value === unitId.value}
+                onPress={() => unitId.onChange(option.value)}
+              />
+            ))}
         </Stack>
-        {options.length > IN_VIEW && (
+        {listed.length > IN_VIEW && (
           <>
             <Button
               compact
@@ -89,10 +93,10 @@ export const UnitOffers = memo(function UnitOffers({ form, offers, closures, pro
               onPress={() => setPicking(true)}
             />
             <PickerSheet
-              open={picking}
+              open={Boolean(picking)}
               onClose={() => setPicking(false)}
               title={t('form.unit')}
-              options={options}
+              options={picking === null ? [] : listed.map(optionOf)}
               value={unitId.value}
               onChange={unitId.onChange}
             />

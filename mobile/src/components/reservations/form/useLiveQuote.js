@@ -9,7 +9,7 @@ import {
   staySchema,
   todayAt,
 } from '@rentals/engine';
-import { useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { useCatalog, useOccupants, useToday } from '../../../store/index.js';
@@ -58,24 +58,30 @@ export function useLiveQuote(form, { id, saved, opened }) {
   const search = useMemo(() => availabilitySchema.safeParse(typed).data, [typed]);
   const occupants = useOccupants({ from: search?.checkIn ?? today, to: search?.checkOut ?? today });
 
-  const offers = useMemo(() => {
-    if (!search) return [];
-    // A stay that is being rebooked lends its price, but holds no nights.
-    const holder = saved?.id === id ? saved : null;
-    const kept = { reprice, agreedPrice: reprice ? null : saved?.agreedPrice };
-    const context = { occupants, saved, now };
-    return offersFor(catalog, { ...search, ...kept }, context).map((offer) => ({
-      ...offer,
-      overlap: overlapProblem({ ...search, id, unitId: offer.unit.id }, occupants, holder),
-    }));
-  }, [catalog, search, occupants, id, saved, reprice, now]);
+  // A stay that is being rebooked lends its price, but holds no nights.
+  const holder = saved?.id === id ? saved : null;
+  const overlapIn = useCallback(
+    (unitId) => search && overlapProblem({ ...search, id, unitId }, occupants, holder),
+    [search, occupants, id, holder],
+  );
+
+  // Pricing every unit takes longer than a frame, so the stay's own price does not wait for it.
+  const priceUnits = useDeferredValue(
+    useCallback(() => {
+      if (!search) return [];
+      const kept = { reprice, agreedPrice: reprice ? null : saved?.agreedPrice };
+      const offers = offersFor(catalog, { ...search, ...kept }, { occupants, saved, now });
+      return offers.map((offer) => ({ ...offer, overlap: overlapIn(offer.unit.id) }));
+    }, [catalog, search, occupants, overlapIn, saved, reprice, now]),
+  );
+  const offers = useMemo(() => priceUnits(), [priceUnits]);
 
   const {
     stay,
     problems,
     passedOver = [],
   } = useMemo(() => quote(catalog, values, { saved, opened }), [catalog, values, saved, opened]);
-  const overlap = offers.find(({ unit }) => unit.id === values.unitId)?.overlap;
+  const overlap = overlapIn(values.unitId);
   return {
     values,
     stay,

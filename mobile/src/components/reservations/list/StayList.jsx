@@ -1,6 +1,14 @@
-import { memo, useCallback, useDeferredValue, useEffect, useRef, useState } from 'react';
+import {
+  createContext,
+  memo,
+  use,
+  useCallback,
+  useDeferredValue,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useIsComplete, useToday } from '../../../store/index.js';
 import { sizes } from '../../../theme/index.js';
@@ -9,17 +17,21 @@ import {
   EmptyState,
   LoadingState,
   SearchBox,
-  Stack,
   Text,
   useBottomClearance,
 } from '../../index.js';
+import { PlainView } from '../../plain';
 import { StayRow } from '../StayRow';
 import { useOpenStay } from '../useOpenStay.js';
 import { NO_FILTERS, StayFilters } from './StayFilters';
 import { useFoundStays } from './useFoundStays.js';
 
-// Rows keep their place while a search narrows, so a keystroke changes texts and builds nothing.
-const byPlace = (_, index) => String(index);
+const PAGE_SIZE = 60;
+const ROW_HEIGHT = 91;
+const HEIGHT_OF_CONTROLS = 220;
+const EVERYTHING = { query: '', filters: NO_FILTERS, limit: PAGE_SIZE };
+
+const Found = createContext(null);
 
 function NothingListed({ hasAny, onClear }) {
   const { t } = useTranslation('reservations');
@@ -36,40 +48,44 @@ function NothingListed({ hasAny, onClear }) {
   );
 }
 
-const FoundStays = memo(function FoundStays({ query, filters, onClear }) {
+function EarlierHeading() {
   const { t } = useTranslation('reservations');
-  const today = useToday();
-  const open = useOpenStay();
-  const list = useRef(null);
-  const paddingBottom = useBottomClearance({ floating: true });
-  const { found, hasAny } = useFoundStays({ query, filters, today });
+  return (
+    <Text variant="overline" style={{ padding: 4, paddingVertical: 8 }}>
+      {t('list.earlier')}
+    </Text>
+  );
+}
 
-  useEffect(() => {
-    list.current.scrollToOffset({ offset: 0, animated: false });
-  }, [query, filters]);
-
-  const isPast = (index) => found[index]?.checkOut < today;
-  const renderItem = ({ item, index }) => (
+function Place({ index }) {
+  const { stays, today, open } = use(Found);
+  const isPast = (at) => stays[at]?.checkOut < today;
+  return (
     <>
-      {isPast(index) && !isPast(index - 1) && (
-        <Text variant="overline" style={{ padding: 4, paddingVertical: 8 }}>
-          {t('list.earlier')}
-        </Text>
-      )}
-      <StayRow stay={item} onOpen={open} />
+      {isPast(index) && !isPast(index - 1) && <EarlierHeading />}
+      {stays[index] && <StayRow stay={stays[index]} onOpen={open} />}
     </>
   );
+}
 
+const renderPlace = ({ index }) => <Place index={index} />;
+const keyOfPlace = (_, index) => String(index);
+
+/** The list knows only how many places it has, so a keystroke changes texts and builds nothing. */
+const Places = memo(function Places({ ref, count, inView, hasAny, onClear, onEndReached }) {
+  const paddingBottom = useBottomClearance({ floating: true });
   return (
     <FlatList
-      ref={list}
+      ref={ref}
       testID="stay-list"
-      data={found}
-      keyExtractor={byPlace}
-      renderItem={renderItem}
-      initialNumToRender={7}
+      data={Array(count).fill(null)}
+      keyExtractor={keyOfPlace}
+      renderItem={renderPlace}
+      strictMode
+      initialNumToRender={inView}
       maxToRenderPerBatch={6}
       windowSize={2}
+      onEndReached={onEndReached}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingHorizontal: sizes.gutter, paddingBottom }}
       ListEmptyComponent={<NothingListed hasAny={hasAny} onClear={onClear} />}
@@ -77,21 +93,57 @@ const FoundStays = memo(function FoundStays({ query, filters, onClear }) {
   );
 });
 
+/** A new search starts at the top. The rows in view there change at once, and the others just after. */
+function useTopFirst(stays, inView) {
+  const later = useDeferredValue(stays);
+  return later === stays ? stays : [...stays.slice(0, inView), ...later.slice(inView)];
+}
+
 export function StayList() {
   const { t } = useTranslation('reservations');
-  const [query, setQuery] = useState('');
-  const [filters, setFilters] = useState(NO_FILTERS);
-  const clear = useCallback(() => {
-    setQuery('');
-    setFilters(NO_FILTERS);
+  const today = useToday();
+  const open = useOpenStay();
+  const list = useRef(null);
+  const inView = Math.ceil((useWindowDimensions().height - HEIGHT_OF_CONTROLS) / ROW_HEIGHT);
+  const [search, setSearch] = useState(EVERYTHING);
+  const { found, hasAny } = useFoundStays(search, today);
+  const stays = useTopFirst(found, inView);
+
+  const change = useCallback((some) => {
+    list.current.scrollToOffset({ offset: 0, animated: false });
+    setSearch((before) => ({ ...before, limit: PAGE_SIZE, ...some }));
   }, []);
+  const setFilters = useCallback((filters) => change({ filters }), [change]);
+  const clear = useCallback(() => change(EVERYTHING), [change]);
+  const showMore = useCallback(
+    () => setSearch((before) => ({ ...before, limit: before.limit + PAGE_SIZE })),
+    [],
+  );
+
   return (
     <>
-      <Stack gap={4} paddingHorizontal={sizes.gutter} paddingBottom={4}>
-        <SearchBox label={t('list.search')} value={query} onChange={setQuery} />
-        <StayFilters filters={filters} onChange={setFilters} />
-      </Stack>
-      <FoundStays query={useDeferredValue(query)} filters={filters} onClear={clear} />
+      <PlainView style={styles.controls}>
+        <SearchBox
+          label={t('list.search')}
+          value={search.query}
+          onChange={(query) => change({ query })}
+        />
+        <StayFilters filters={search.filters} onChange={setFilters} />
+      </PlainView>
+      <Found value={{ stays, today, open }}>
+        <Places
+          ref={list}
+          count={found.length}
+          inView={inView}
+          hasAny={hasAny}
+          onClear={clear}
+          onEndReached={found.length === search.limit ? showMore : undefined}
+        />
+      </Found>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  controls: { gap: 4, paddingHorizontal: sizes.gutter, paddingBottom: 4 },
+});
