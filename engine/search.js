@@ -26,7 +26,7 @@ const swap = (text, letters) => text.replace(NOT_ASCII, (letter) => letters[lett
 const plain = (text) => swap(text.normalize('NFD').replace(MARKS_AND_APOSTROPHES, ''), PLAIN);
 
 /** 'Đurđević' gives 'durdevic' and 'djurdjevic'. */
-function spellingsOf(text) {
+export function spellingsOf(text) {
   const lower = text.toLowerCase().normalize();
   return [...new Set([plain(lower), plain(swap(lower, SPELLED_OUT))])];
 }
