@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import axios from 'axios';
 import { dateIn } from '#engine';
-import { createCatalog, owner } from './catalog.js';
+import { createCatalog, owner, website } from './catalog.js';
 import { sellThroughChannels } from './channels.js';
 import { drawHouse } from './pictures.js';
 import { bookDirectly, liveThrough, planSeason } from './season.js';
@@ -39,5 +39,6 @@ export async function createDemoAccount(serverUrl, site) {
     // Booking.com lists touching stays as one, so the second has no reservation of its own.
     if (reservation) await liveThrough(post, stay, reservation, today);
   }
-  return credentials;
+  const { url: websiteUrl } = await post('website/publish', website);
+  return { ...credentials, websiteUrl };
 }

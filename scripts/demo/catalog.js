@@ -13,6 +13,15 @@ export const owner = {
   invoiceFooter: 'An invented business. Thank you for staying with us.',
 };
 
+export const website = {
+  subdomain: 'lavanda',
+  intro: 'Six quiet places to stay, by the sea in Rovinj and among the olives of Bale.',
+  about: 'We are an invented family, and have let our rooms and houses for twenty summers.',
+  contact: 'demo@example.com',
+  terms: 'You pay on arrival, in cash or by card.',
+  engineOn: true,
+};
+
 const touristTax = {
   periods: [
     { from: '04-01', to: '09-30', amount: '1.60' },

@@ -97,6 +97,4 @@ export async function liveThrough(post, stay, reservation, today) {
   const method = reservation.source === 'direct' ? pick(['card', 'cash'], stay.number) : 'channel';
   await pay(reservation.grandTotal, method, stay.checkOut);
   await move('checkedOut');
-  // The latest departures are left for the visitor to invoice.
-  if (stay.to < -1) await post('invoices', { reservationId: id });
 }
