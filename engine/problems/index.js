@@ -6,7 +6,6 @@ import { offlineProblems } from './offline.js';
 import { photosProblems } from './photos.js';
 import { pricingProblems } from './pricing.js';
 import { recordProblems } from './records.js';
-import { scanProblems } from './scan.js';
 import { stayProblems } from './stays.js';
 import { websiteProblems } from './website.js';
 
@@ -24,7 +23,6 @@ export const PROBLEMS = {
   ...invoicesProblems,
   ...offlineProblems,
   ...photosProblems,
-  ...scanProblems,
   ...websiteProblems,
 };
 

@@ -20,16 +20,21 @@ const WAIT_MS = 50;
 const WAITS = 400;
 
 /**
- * Applies a poll and its outcome in one transaction. `apply(ledger, channel)` gives `faults`, `notices`,
- * `conflicts` and `fields` for the channel, all optional.
+ * Applies a poll and its outcome in one transaction, and again while it says that there is `more`.
+ * `apply(ledger, channel)` gives that, `faults`, `notices`, `conflicts` and `fields` for the channel,
+ * all optional.
  */
-const commit = (link, apply) =>
-  writeLeased(link, async (ledger, channel) => {
+async function commit(link, apply) {
+  const committed = await writeLeased(link, async (ledger, channel) => {
     const outcome = { conflicts: [], ...(await apply(ledger, channel)) };
     await noteConflicts(link.ownerId, outcome.conflicts);
     const polled = { ...channel, ...outcome.fields, exportUrl: exportUrlOf(link) };
     return { ...outcome, channel: ledger.put('channels', afterPoll(polled, outcome, ledger.now)) };
   });
+  if (!committed.more) return committed;
+  const rest = await commit(link, apply);
+  return { ...rest, conflicts: [...committed.conflicts, ...rest.conflicts] };
+}
 
 /** Puts a fault on the channel. `before` is the channel as the last whole poll left it. */
 function commitFault(link, error, before) {
