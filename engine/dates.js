@@ -39,7 +39,7 @@ export const addYears = (date, years) =>
 export const daysBetween = (from, to) => dayOf(to).number - dayOf(from).number;
 
 /** 1 is Monday and 7 is Sunday. */
-export const weekdayOf = (date) => dayOf(date).weekday;
+const weekdayOf = (date) => dayOf(date).weekday;
 
 export const isWeekendNight = (date) => weekdayOf(date) === FRIDAY || weekdayOf(date) === SATURDAY;
 
@@ -57,20 +57,26 @@ export function nightsOf({ checkIn, checkOut }) {
 /** Windows include both ends, and a missing end is open. */
 export const isWithin = (date, from, to) => (!from || from <= date) && (!to || date <= to);
 
-const zoneFormats = new Map();
+const MINUTE_MS = 60_000;
+const zones = new Map();
 
-function zoneFormat(timeZone) {
-  if (!zoneFormats.has(timeZone)) {
+function zoneOf(timeZone) {
+  if (!zones.has(timeZone)) {
     const parts = { year: 'numeric', month: '2-digit', day: '2-digit' };
-    zoneFormats.set(timeZone, new Intl.DateTimeFormat('en-US', { timeZone, ...parts }));
+    zones.set(timeZone, { format: new Intl.DateTimeFormat('en-US', { timeZone, ...parts }) });
   }
-  return zoneFormats.get(timeZone);
+  return zones.get(timeZone);
 }
 
-/** The calendar date in a time zone at an instant. */
+/** The calendar date in a time zone at an instant. A search asks for every unit, so the last is kept. */
 export function dateIn(timeZone, instant) {
-  const [month, day, year] = zoneFormat(timeZone).format(new Date(instant)).split('/');
-  return `${year}-${month}-${day}`;
+  const zone = zoneOf(timeZone);
+  const minute = Math.floor(new Date(instant) / MINUTE_MS);
+  if (zone.minute !== minute) {
+    const [month, day, year] = zone.format.format(new Date(instant)).split('/');
+    Object.assign(zone, { minute, date: `${year}-${month}-${day}` });
+  }
+  return zone.date;
 }
 
 export function isTimeZone(timeZone) {

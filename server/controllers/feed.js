@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { parse } from '#engine';
 import { optional, text, wholeNumber } from '#engine/schemas/fields.js';
-import { signInOf } from '../middleware/requireSignIn.js';
+import { accountOf } from '../services/callers.js';
 import { changesSince } from '../services/feed.js';
 
 const MAX_WAIT_SECONDS = 300;
@@ -21,6 +21,6 @@ export async function getChanges(req, res) {
     clearTimeout(timer);
     stopWaiting();
   });
-  const reload = async () => (await signInOf(req)).account;
+  const reload = () => accountOf(req.caller);
   res.json(await changesSince(req.account, since, { signal: waiting.signal, reload }));
 }

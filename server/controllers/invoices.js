@@ -3,15 +3,15 @@ import { correct, credit, issue, pdfOf, registerOf } from '../services/invoices.
 import { idOf } from './records.js';
 
 export async function postInvoice(req, res) {
-  res.json(await issue(req.ownerId, req.body));
+  res.json(await issue(req.caller, req.body));
 }
 
 export async function postCredit(req, res) {
-  res.json(await credit(req.ownerId, idOf(req), req.body));
+  res.json(await credit(req.caller, idOf(req), req.body));
 }
 
 export async function postCorrection(req, res) {
-  res.json(await correct(req.ownerId, idOf(req), req.body));
+  res.json(await correct(req.caller, idOf(req), req.body));
 }
 
 export async function getPdf(req, res) {

@@ -22,11 +22,11 @@ export const getRecord = (type) => async (req, res) => {
 };
 
 export const postRecord = (type) => async (req, res) => {
-  res.json(await writeRecord(req.ownerId, type, req.body));
+  res.json(await writeRecord(req.caller, type, req.body));
 };
 
 export const removeRecord = (type) => async (req, res) => {
-  await deleteRecord(req.ownerId, type, idOf(req));
+  await deleteRecord(req.caller, type, idOf(req));
   res.status(204).end();
 };
 

@@ -4,11 +4,11 @@ import { moveReservation, readHistory, rebookReservation } from '../services/rec
 import { idOf, listQuery } from './records.js';
 
 export async function postStatus(req, res) {
-  res.json(await moveReservation(req.ownerId, idOf(req), req.body));
+  res.json(await moveReservation(req.caller, idOf(req), req.body));
 }
 
 export async function postRebook(req, res) {
-  res.json(await rebookReservation(req.ownerId, idOf(req), req.body));
+  res.json(await rebookReservation(req.caller, idOf(req), req.body));
 }
 
 export async function getHistory(req, res) {
@@ -18,5 +18,5 @@ export async function getHistory(req, res) {
 export async function getAvailability(req, res) {
   const { childAges, ...query } = req.query;
   const ages = childAges ? String(childAges).split(',') : [];
-  res.json(await searchAvailability(req.account, { ...query, childAges: ages }));
+  res.json(await searchAvailability(req.caller, { ...query, childAges: ages }));
 }

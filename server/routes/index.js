@@ -4,8 +4,9 @@ import { Router } from 'express';
 import { getHealth } from '../controllers/health.js';
 import { refuseUnknownRoute } from '../middleware/errors.js';
 import { jsonBody } from '../middleware/jsonBody.js';
-import { requireSignIn } from '../middleware/requireSignIn.js';
+import { requireSignIn, requireToken } from '../middleware/requireSignIn.js';
 import { authRoutes, openAuthRoutes } from './auth.js';
+import { bookingRoutes } from './booking.js';
 import { channelRoutes, openChannelRoutes } from './channels.js';
 import { invoiceRoutes } from './invoices.js';
 import { photoRoutes } from './photos.js';
@@ -17,7 +18,7 @@ import { openWebsiteRoutes, websiteRoutes } from './website.js';
 export const publicRoutes = [openChannelRoutes, openWebsiteRoutes];
 
 // The record routes come last, so that an area's own route for a type wins.
-export const signedInRoutes = [
+const signedInRoutes = [
   authRoutes,
   channelRoutes,
   invoiceRoutes,
@@ -37,4 +38,6 @@ export const apiRoutes = Router();
 // Any origin may call: a token is sent by hand, so another site's page cannot borrow it.
 apiRoutes.use(cors({ maxAge: 7200, exposedHeaders: 'Content-Disposition' }), keepOutOfCaches);
 apiRoutes.get('/health', getHealth);
-apiRoutes.use(jsonBody, openAuthRoutes, requireSignIn, signedInRoutes, refuseUnknownRoute);
+apiRoutes.use(jsonBody, openAuthRoutes);
+apiRoutes.use(requireToken, bookingRoutes);
+apiRoutes.use(requireSignIn, signedInRoutes, refuseUnknownRoute);

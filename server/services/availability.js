@@ -1,5 +1,6 @@
 import { availabilitySchema, describeProblem, offerOf, parse } from '#engine';
 import { Record } from '../models/Record.js';
+import { accountOf } from './callers.js';
 import { catalogOf } from './catalogCache.js';
 import { touchingNights } from './recordSource.js';
 
@@ -19,15 +20,20 @@ function asRefusal({ unit, problems: [problem] }) {
   };
 }
 
-/** The free units that fit the party: with their price, or under `refused` with the plan's reason. */
-export async function searchAvailability(account, query) {
+async function heldUnits(ownerId, query) {
   const search = parse(availabilitySchema, query);
-  const nights = { ownerId: account._id, ...touchingNights(search) };
-  const [catalog, heldIds] = await Promise.all([
-    catalogOf(account),
-    Record.collection.distinct('heldUnitId', nights, { hint: 'allNights' }),
-  ]);
-  const held = new Set(heldIds);
+  const nights = { ownerId, ...touchingNights(search) };
+  const ids = await Record.collection.distinct('heldUnitId', nights, { hint: 'allNights' });
+  return { search, held: new Set(ids) };
+}
+
+/** The free units that fit the party: with their price, or under `refused` with the plan's reason. */
+export async function searchAvailability(caller, query) {
+  // Both trips go out together, but nothing is told to a caller whose sign-in is over.
+  const [checking, searching] = [accountOf(caller), heldUnits(caller.ownerId, query)];
+  await Promise.allSettled([checking, searching]);
+  const catalog = await catalogOf(await checking);
+  const { search, held } = await searching;
   const context = { occupants: NO_OCCUPANTS, now: Date.now() };
   const offers = catalog.units
     .filter((unit) => unit.active && !held.has(unit.id))

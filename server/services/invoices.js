@@ -6,15 +6,15 @@ import { InvoicePdf } from '../models/InvoicePdf.js';
 import { Record } from '../models/Record.js';
 import { registerCsv } from '../views/invoiceRegister.js';
 import { readRecord } from './records.js';
-import { write } from './writePath.js';
+import { writeAs } from './writePath.js';
 
-export const issue = (ownerId, input) => write(ownerId, (ledger) => issueInvoice(ledger, input));
+export const issue = (caller, input) => writeAs(caller, (ledger) => issueInvoice(ledger, input));
 
-export const credit = (ownerId, id, input) =>
-  write(ownerId, (ledger) => creditInvoice(ledger, id, input));
+export const credit = (caller, id, input) =>
+  writeAs(caller, (ledger) => creditInvoice(ledger, id, input));
 
-export const correct = (ownerId, id, input) =>
-  write(ownerId, (ledger) => correctInvoice(ledger, id, input));
+export const correct = (caller, id, input) =>
+  writeAs(caller, (ledger) => correctInvoice(ledger, id, input));
 
 /** Of two requests that draw at once, the first to store wins and both answer with its bytes. */
 async function drawAndKeep(ownerId, invoice) {

@@ -1,6 +1,6 @@
 import { changeStatus, rebook, Refusal, removeRecord, requireRecord, saveRecord } from '#engine';
 import { recordSource } from './recordSource.js';
-import { read, write } from './writePath.js';
+import { read, writeAs } from './writePath.js';
 
 const PAGE_SIZE = 200;
 
@@ -27,14 +27,14 @@ export async function readHistory(account, reservationId, { after }) {
   return listRecords(account._id, 'history', { after, reservationId });
 }
 
-export const writeRecord = (ownerId, type, input) =>
-  write(ownerId, (ledger) => saveRecord(ledger, type, input));
+export const writeRecord = (caller, type, input) =>
+  writeAs(caller, (ledger) => saveRecord(ledger, type, input));
 
-export const deleteRecord = (ownerId, type, id) =>
-  write(ownerId, (ledger) => removeRecord(ledger, type, id));
+export const deleteRecord = (caller, type, id) =>
+  writeAs(caller, (ledger) => removeRecord(ledger, type, id));
 
-export const moveReservation = (ownerId, id, input) =>
-  write(ownerId, (ledger) => changeStatus(ledger, id, input));
+export const moveReservation = (caller, id, input) =>
+  writeAs(caller, (ledger) => changeStatus(ledger, id, input));
 
-export const rebookReservation = (ownerId, id, input) =>
-  write(ownerId, (ledger) => rebook(ledger, id, input));
+export const rebookReservation = (caller, id, input) =>
+  writeAs(caller, (ledger) => rebook(ledger, id, input));

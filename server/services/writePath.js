@@ -3,6 +3,7 @@ import { v7 as orderedId } from 'uuid';
 
 import { createLedger, Refusal } from '#engine';
 import { Account } from '../models/Account.js';
+import { requireSignedIn, signInOnly } from './callers.js';
 import { catalogOf, rememberCatalog } from './catalogCache.js';
 import { recordSource } from './recordSource.js';
 import { announceRevision } from './revisionWatch.js';
@@ -22,13 +23,14 @@ function inTurn(ownerId, task) {
 const ledgerOver = (source, catalog, revision) =>
   createLedger({ source, catalog, revision, now: new Date().toISOString(), newId: orderedId });
 
-async function transact(ownerId, operation, session) {
+async function transact({ ownerId, caller, operation }, session) {
   const account = await Account.collection.findOneAndUpdate(
     { _id: ownerId },
     { $inc: { revision: 1 } },
-    { session, projection: { revision: 1, epoch: 1 } },
+    { session, projection: { revision: 1, epoch: 1, ...(caller && signInOnly(caller)) } },
   );
   if (!account) throw new Refusal('signInRequired');
+  if (caller) requireSignedIn(account);
   const revision = account.revision + 1;
   const source = recordSource(ownerId, session);
   const ledger = ledgerOver(source, await catalogOf(account, session), revision);
@@ -44,12 +46,12 @@ async function transact(ownerId, operation, session) {
  * this process or another, which is what makes overlap checks and invoice numbers safe.
  *
  * After a collision or a failover the operation runs again, so it must do nothing but use the
- * ledger and Mongoose models: no PDFs, mail or HTTP.
+ * ledger and Mongoose models: no PDFs, mail or HTTP. A `caller` is refused unless signed in.
  */
-export function write(ownerId, operation) {
+export function write(ownerId, operation, caller) {
   return inTurn(ownerId, async () => {
     const { result, account, catalog } = await mongoose.connection.transaction(
-      (session) => transact(ownerId, operation, session),
+      (session) => transact({ ownerId, caller, operation }, session),
       TRANSACTION,
     );
     rememberCatalog(account, catalog);
@@ -57,6 +59,9 @@ export function write(ownerId, operation) {
     return result;
   });
 }
+
+/** Checks the caller's sign-in as it increments the revision, which saves a trip to the database. */
+export const writeAs = (caller, operation) => write(caller.ownerId, operation, caller);
 
 /** A ledger to read from. `account` needs its `_id`, `revision` and `epoch`. */
 export const read = async (account) =>

@@ -79,6 +79,33 @@ test('every route but those for signing in refuses nobody', async () => {
   }
 });
 
+test('every such route refuses a sign-in that is over, and changes nothing', async () => {
+  const signInAgain = async () => {
+    const credentials = { email: owner.email, password: owner.password };
+    return clientOf(server, (await signedOut(server).post('/auth/login', credentials)).token);
+  };
+  const [left, ended] = [await signInAgain(), await signInAgain()];
+  await left.post('/auth/logout');
+  const { id } = (await ended.list('/auth/sessions')).find((signIn) => signIn.current);
+  await owner.request('DELETE', `/auth/sessions/${id}`);
+  const untouched = await everythingOf(owner);
+
+  const stay = owner.stay('2030-08-01', '2030-08-04');
+  for (const { method, path } of guarded) {
+    for (const [caller, code] of [
+      [left, 'signInRequired'],
+      [ended, 'signInEnded'],
+    ]) {
+      const body = method === 'POST' ? stay : undefined;
+      const answer = await caller.request(method, withId(path, owner.unit.id), body);
+      assert.deepEqual([answer.status, answer.body.error.code], [401, code], `${method} ${path}`);
+    }
+  }
+  const search = await ended.request('GET', `/availability?${new URLSearchParams(DATES)}&adults=1`);
+  assert.equal(search.status, 401);
+  assert.deepEqual(await everythingOf(owner), untouched);
+});
+
 test("no route shows or changes another owner's records", async () => {
   const untouched = await everythingOf(owner);
   const other = await newHost(server);

@@ -16,7 +16,7 @@ export const FONTS = {
   bold: loadFont('DejaVuSansCondensed-Bold'),
 };
 
-export const COLORS = {
+const COLORS = {
   ink: '#1E293B',
   muted: '#5F6F85',
   navy: '#173B6C',
