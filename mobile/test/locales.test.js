@@ -47,14 +47,16 @@ test.each(LANGUAGES)('%s has every text, in each plural form, with the same blan
 
 const escaped = (text) => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
 
-/** Each key that a file hands to `t`, as a pattern: a `${...}` in it stands for anything. */
-function keysUsedIn(file) {
+const HANDED_TO_T = /\bt\(\s*(?:[^'`(),]*\?\s*'([^']+)'\s*:\s*)?(['`])(.+?)\2/g;
+const ANY_STRING = /()(['`])([\w.:]+(?:\${[^}]*}[\w.]*)*)\2/g;
+
+/** Each key that `spotter` finds in a file, as a pattern: a `${...}` in it stands for anything. */
+function keysIn(file, spotter) {
   const code = fs.readFileSync(path.join(SOURCE, file), 'utf8');
   const declared = [...code.matchAll(/useTranslation\(\[?(?:'(\w+)')?/g)];
   // A file that is handed its `t` may be using any namespace.
   const namespaces = declared.map((match) => match[1] ?? 'common').join('|') || '\\w+';
-  const calls = code.matchAll(/\bt\(\s*(?:[^'`(),]*\?\s*'([^']+)'\s*:\s*)?(['`])(.+?)\2/g);
-  return [...calls]
+  return [...code.matchAll(spotter)]
     .flatMap((call) => [call[1], call[3]].filter(Boolean))
     .map((key) => {
       const parts = key.split(/\${[^}]*}/);
@@ -63,9 +65,17 @@ function keysUsedIn(file) {
     });
 }
 
+const files = fs.readdirSync(SOURCE, { recursive: true }).filter((file) => /\.jsx?$/.test(file));
+
+test('every text is named somewhere in the app', () => {
+  const named = files.flatMap((file) => keysIn(file, ANY_STRING));
+  // Problems are looked up by a code that the engine gives.
+  const own = keys.filter((key) => !key.startsWith('problems:'));
+  expect(own.filter((key) => !named.some(({ pattern }) => pattern.test(key)))).toEqual([]);
+});
+
 test('every key that the app asks for is defined', () => {
-  const files = fs.readdirSync(SOURCE, { recursive: true }).filter((file) => /\.jsx?$/.test(file));
-  const uses = files.flatMap(keysUsedIn);
+  const uses = files.flatMap((file) => keysIn(file, HANDED_TO_T));
   const missing = uses.filter(({ pattern }) => !keys.some((key) => pattern.test(key)));
   expect(uses.length).toBeGreaterThan(200);
   expect(missing.map(({ file, key }) => `${file}: ${key}`)).toEqual([]);

@@ -13,11 +13,13 @@ export { FieldError, FieldFrame, FieldRow } from './form/FieldFrame';
 export {
   AmountField,
   DateField,
+  PercentField,
   SegmentedField,
   SelectField,
   StepperField,
   SwitchField,
   TextField,
+  useFramedField,
 } from './form/fields';
 export { Input, SearchBox } from './form/Input';
 export { Select } from './form/Select';

@@ -28,6 +28,9 @@ i18n.use(initReactI18next).init({
   lng: deviceLanguage,
   fallbackLng: 'en',
   defaultNS: 'common',
+  // Named although they are the defaults: otherwise i18next guesses at them on every call.
+  keySeparator: '.',
+  nsSeparator: ':',
   initAsync: false,
   resources: {
     en: { ...en, problems: problemTexts('en') },

@@ -2,7 +2,6 @@
 const light = {
   page: '#F4F7FB',
   card: '#FFFFFF',
-  sunken: '#E8EEF6',
   line: '#D9E2EC',
   'line-strong': '#8394AA',
   ink: '#1E293B',
@@ -44,7 +43,6 @@ const light = {
 const dark = {
   page: '#0D1624',
   card: '#172437',
-  sunken: '#111C2D',
   line: '#2C3D55',
   'line-strong': '#66799A',
   ink: '#EAF0F8',

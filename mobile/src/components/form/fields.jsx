@@ -13,7 +13,7 @@ import { Stepper } from './Stepper';
 import { Toggle } from './Toggle';
 
 /** `useField`, where the form's first mistake also scrolls its `frame` into sight. */
-function useFramedField(form, name, afterChange) {
+export function useFramedField(form, name, afterChange) {
   const { ref, ...field } = useField(form, name, afterChange);
   const reveal = useContext(RevealContext);
   const frame = useRef(null);
@@ -62,6 +62,10 @@ export const SelectField = framed(Select);
 export const SegmentedField = framed(Segmented);
 export const StepperField = inline(Stepper);
 export const SwitchField = inline(Toggle);
+
+export function PercentField(props) {
+  return <TextField variant="decimal" suffix="%" {...props} />;
+}
 
 export function AmountField({ currency, ...rest }) {
   const format = useFormat();

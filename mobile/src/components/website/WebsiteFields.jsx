@@ -1,23 +1,16 @@
-import { findById } from '@rentals/engine';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { languageOptions } from '../../i18n/index.js';
-import { useCatalog } from '../../store/index.js';
-import { Card, Section, SelectField, SwitchField, TextField } from '../index.js';
+import { UnitsField } from '../catalog/UnitsField';
+import { Card, PercentField, Section, SelectField, SwitchField, TextField } from '../index.js';
 import { EngineLinks } from './EngineLinks';
 
 const LONG_TEXTS = ['intro', 'about', 'contact', 'terms'];
 
 export function WebsiteFields({ form, engineSaved, engineUrl }) {
   const { t } = useTranslation('website');
-  const { units, properties } = useCatalog();
   const engineOn = useWatch({ control: form.control, name: 'engineOn' });
-  const unitOptions = units.map(({ id, name, propertyId }) => ({
-    value: id,
-    label: name,
-    hint: findById(properties, propertyId)?.name,
-  }));
 
   return (
     <>
@@ -31,7 +24,7 @@ export function WebsiteFields({ form, engineSaved, engineUrl }) {
           placeholder="villa-mare"
         />
         <SelectField form={form} name="language" label={t('language')} options={languageOptions} />
-        <SelectField multiple form={form} name="unitIds" label={t('units')} options={unitOptions} />
+        <UnitsField form={form} label={t('units')} />
       </Card>
       <Section title={t('texts')} hint={t('textsHint')}>
         <Card>
@@ -58,11 +51,9 @@ export function WebsiteFields({ form, engineSaved, engineUrl }) {
           />
           {engineOn && engineSaved && engineUrl ? <EngineLinks url={engineUrl} /> : null}
           {engineOn && (
-            <TextField
+            <PercentField
               form={form}
               name="commissionRate"
-              variant="decimal"
-              suffix="%"
               label={t('engine.commission')}
               hint={t('engine.commissionHint')}
             />

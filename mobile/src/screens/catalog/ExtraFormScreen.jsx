@@ -3,7 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { ActiveCard, RecordEditor, withRecord } from '../../components/catalog/RecordEditor';
 import { useRecordForm } from '../../components/catalog/useRecordForm.js';
-import { AmountField, Card, FieldRow, SelectField, TextField } from '../../components/index.js';
+import {
+  AmountField,
+  Card,
+  FieldRow,
+  PercentField,
+  SelectField,
+  TextField,
+} from '../../components/index.js';
 
 const blank = { name: '', price: '', chargeBy: 'perStay', taxRate: '0', active: true };
 
@@ -21,13 +28,7 @@ function ExtraForm({ record }) {
         <TextField form={form} name="name" label={t('name')} placeholder={t('extra.example')} />
         <FieldRow>
           <AmountField form={form} name="price" label={t('extra.price')} />
-          <TextField
-            form={form}
-            name="taxRate"
-            variant="decimal"
-            suffix="%"
-            label={t('extra.taxRate')}
-          />
+          <PercentField form={form} name="taxRate" label={t('extra.taxRate')} />
         </FieldRow>
         <SelectField
           form={form}

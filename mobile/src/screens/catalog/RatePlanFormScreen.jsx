@@ -1,21 +1,14 @@
-import { findById, ratePlanSchema } from '@rentals/engine';
+import { ratePlanSchema } from '@rentals/engine';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { PriceFields } from '../../components/catalog/PriceFields';
 import { ActiveCard, RecordEditor, withRecord } from '../../components/catalog/RecordEditor';
 import { Seasons } from '../../components/catalog/Seasons';
+import { UnitsField } from '../../components/catalog/UnitsField';
 import { useRecordForm } from '../../components/catalog/useRecordForm.js';
 import { WindowFields } from '../../components/catalog/WindowFields';
-import {
-  Card,
-  FieldRow,
-  Notice,
-  Section,
-  SelectField,
-  SwitchField,
-  TextField,
-} from '../../components/index.js';
+import { Card, FieldRow, Notice, Section, SwitchField, TextField } from '../../components/index.js';
 import { useCatalog } from '../../store/index.js';
 
 const blank = {
@@ -34,7 +27,7 @@ const blank = {
 
 function RatePlanForm({ record }) {
   const { t } = useTranslation('catalog');
-  const { units, properties } = useCatalog();
+  const { units } = useCatalog();
   const editor = useRecordForm({
     type: 'rate-plans',
     record,
@@ -52,17 +45,7 @@ function RatePlanForm({ record }) {
     <RecordEditor editor={editor} overline={t('plan.title')} title={record?.name ?? t('plan.new')}>
       <Card>
         <TextField form={form} name="name" label={t('name')} placeholder={t('plan.example')} />
-        <SelectField
-          multiple
-          form={form}
-          name="unitIds"
-          label={t('unit.title')}
-          options={units.map((unit) => ({
-            value: unit.id,
-            label: unit.name,
-            hint: findById(properties, unit.propertyId)?.name,
-          }))}
-        />
+        <UnitsField form={form} label={t('unit.title')} />
         {unitIds.length === 0 && <Notice message={t('plan.noUnits')} />}
         <PriceFields form={form} />
       </Card>

@@ -13,6 +13,7 @@ import {
   FieldRow,
   IconButton,
   Notice,
+  PercentField,
   Row,
   Screen,
   Section,
@@ -102,13 +103,7 @@ function TouristTaxForm({ record: property, navigation }) {
                 label={t('touristTax.reducedUnder')}
               />
             </FieldRow>
-            <TextField
-              form={form}
-              name="reducedPercent"
-              variant="decimal"
-              suffix="%"
-              label={t('touristTax.reducedShare')}
-            />
+            <PercentField form={form} name="reducedPercent" label={t('touristTax.reducedShare')} />
           </Card>
         </Section>
       )}

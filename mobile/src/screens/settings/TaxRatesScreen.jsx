@@ -5,12 +5,12 @@ import { TouristTaxRow } from '../../components/catalog/TouristTaxRow';
 import {
   Card,
   ListRow,
+  PercentField,
   RowCard,
   Screen,
   Section,
   SubmitButton,
   SwitchField,
-  TextField,
 } from '../../components/index.js';
 import { useOwnerForm } from '../../components/settings/useOwnerForm.js';
 import { useCatalog } from '../../store/index.js';
@@ -29,11 +29,9 @@ export function TaxRatesScreen({ navigation }) {
       title={t('tax.title')}
       footer={<SubmitButton form={form} onSubmit={onSubmit} />}>
       <Card>
-        <TextField
+        <PercentField
           form={form}
           name="accommodationTaxRate"
-          variant="decimal"
-          suffix="%"
           label={t('tax.nights')}
           hint={t('tax.nightsHint')}
         />
