@@ -27,5 +27,5 @@ export function SyncButton({ channels }) {
   }
 
   const label = online ? t('syncNow') : t('common:needsConnection');
-  return <Button variant="main" icon="sync" label={label} disabled={!online} onPress={sync} />;
+  return <Button icon="sync" label={label} disabled={!online} onPress={sync} />;
 }

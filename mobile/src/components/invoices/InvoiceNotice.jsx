@@ -1,33 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { awaitsCreditNote, isOutdated } from '@rentals/engine/invoices/standing.js';
 import { useTranslation } from 'react-i18next';
 
-import { invoiceActions } from '../../store/invoicesActions.js';
-import { Button, confirm, Notice } from '../index.js';
+import { Button, Notice } from '../index.js';
 import { OnlineButton } from './OnlineButton';
-
-/** The two ways to undo an invoice. Neither uses a number before the owner has seen what it does. */
-export function useUndoing(invoice) {
-  const { t } = useTranslation('invoices');
-  const navigation = useNavigation();
-  return {
-    correct: () =>
-      navigation.navigate('InvoicePreview', {
-        reservationId: invoice.reservationId,
-        correctId: invoice.id,
-      }),
-    async credit() {
-      const agreed = await confirm({
-        title: t('credit.title', { number: invoice.number }),
-        message: t('credit.message', { total: invoice.total }),
-        confirmLabel: t('credit.yes'),
-        destructive: true,
-      });
-      if (agreed)
-        navigation.push('InvoiceDetail', { id: (await invoiceActions.credit(invoice.id)).id });
-    },
-  };
-}
+import { useUndoing } from './useUndoing.js';
 
 /** Says when a stay's current invoice no longer fits it, and offers the remedy. */
 export function InvoiceNotice({ invoice, reservation }) {

@@ -6,11 +6,12 @@ import { printDocument, shareDocument } from '../../services/documents';
 import { useIsComplete, useRecord, useRecordsOf } from '../../store/index.js';
 import { invoiceActions } from '../../store/invoicesActions.js';
 import { EmptyState, ListRow, LoadingState, Row, RowCard, Screen, useAction } from '../index.js';
-import { InvoiceNotice, useUndoing } from './InvoiceNotice';
+import { InvoiceNotice } from './InvoiceNotice';
 import { InvoicePaper } from './InvoicePaper';
 import { InvoiceRow } from './InvoiceRow';
 import { OnlineButton } from './OnlineButton';
 import { StandingPill } from './StandingPill';
+import { useUndoing } from './useUndoing.js';
 
 function PdfButtons({ invoice }) {
   const { t } = useTranslation('invoices');

@@ -11,10 +11,8 @@ export function RemoveButton({ form, type, id, label, message }) {
     if (!(await confirm({ title: `${label}?`, message, confirmLabel: label, destructive: true }))) {
       return;
     }
-    // What was typed goes with the record, so leaving must not ask about it.
-    form.reset();
     await actions.remove(type, id);
-    navigation.goBack();
+    form.abandon(navigation.goBack);
   }
 
   return <Button variant="destructive" icon="trash-can-outline" label={label} onPress={remove} />;

@@ -9,7 +9,6 @@ import {
   Button,
   Card,
   confirm,
-  EmptyState,
   FactRow,
   IconButton,
   Notice,
@@ -18,22 +17,14 @@ import {
   Screen,
   Text,
 } from '../../components/index.js';
+import { WithRecord } from '../../components/WithRecord';
 import { channelActions } from '../../store/channelsActions.js';
-import { useCatalog, useRecord } from '../../store/index.js';
+import { useCatalog } from '../../store/index.js';
 
-export function ChannelScreen({ navigation, route }) {
+function Channel({ channel, navigation }) {
   const { t } = useTranslation('channels');
-  const { id } = route.params;
   const { units } = useCatalog();
-  const channel = useRecord('channels', id);
-  if (!channel) {
-    return (
-      <Screen title={t('title')}>
-        <EmptyState icon="link-variant-off" title={t('common:nothingFound')} />
-      </Screen>
-    );
-  }
-  const { name, protocol, fault, found } = channel;
+  const { id, name, protocol, fault, found } = channel;
 
   async function remove() {
     const agreed = await confirm({
@@ -73,5 +64,13 @@ export function ChannelScreen({ navigation, route }) {
       <ChannelLog channels={[channel]} />
       <Button variant="destructive" label={t('remove.action')} onPress={remove} />
     </Screen>
+  );
+}
+
+export function ChannelScreen({ navigation, route }) {
+  return (
+    <WithRecord type="channels" id={route.params.id}>
+      {(channel) => <Channel channel={channel} navigation={navigation} />}
+    </WithRecord>
   );
 }

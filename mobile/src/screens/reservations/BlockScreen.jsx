@@ -1,23 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { blockSchema } from '@rentals/engine';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen, SubmitButton, useSchemaForm } from '../../components/index.js';
-import { changedValues } from '../../components/reservations/changedValues.js';
 import { BlockFields } from '../../components/reservations/form/BlockFields';
 import { RemoveButton } from '../../components/reservations/RemoveButton';
-import { WithRecord } from '../../components/reservations/WithRecord';
+import { WithRecord } from '../../components/WithRecord';
+import { useChanges } from '../../hooks/useChanges.js';
 import { actions } from '../../store/index.js';
 
 function BlockForm({ block }) {
   const { t } = useTranslation('reservations');
   const navigation = useNavigation();
-  const [opened] = useState(block);
-  const form = useSchemaForm({ schema: blockSchema, defaultValues: opened });
+  const changesIn = useChanges(block);
+  const form = useSchemaForm({ schema: blockSchema, defaultValues: block });
 
   async function save(values) {
-    await actions.save('blocks', { ...changedValues(opened, values), id: block.id });
+    await actions.save('blocks', { ...changesIn(values), id: block.id });
     navigation.goBack();
   }
 

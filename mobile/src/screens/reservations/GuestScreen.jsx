@@ -5,16 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { v4 as newId } from 'uuid';
 
 import { Card, Screen, SubmitButton, SwitchField, useSchemaForm } from '../../components/index.js';
-import { changedValues } from '../../components/reservations/changedValues.js';
 import { ContactFields, GuestFields, guestValues } from '../../components/reservations/GuestFields';
 import { RemoveButton } from '../../components/reservations/RemoveButton';
-import { WithRecord } from '../../components/reservations/WithRecord';
+import { WithRecord } from '../../components/WithRecord';
+import { useChanges } from '../../hooks/useChanges.js';
 import { actions } from '../../store/index.js';
 
 function GuestForm({ reservationId, guest }) {
   const { t } = useTranslation('reservations');
   const navigation = useNavigation();
-  const [opened] = useState(guest);
+  const changesIn = useChanges(guest);
   const [id] = useState(() => guest?.id ?? newId());
   const form = useSchemaForm({
     schema: guestSchema,
@@ -22,7 +22,7 @@ function GuestForm({ reservationId, guest }) {
   });
 
   async function save(values) {
-    await actions.save('guests', { ...(opened ? changedValues(opened, values) : values), id });
+    await actions.save('guests', { ...(guest ? changesIn(values) : values), id });
     navigation.goBack();
   }
 

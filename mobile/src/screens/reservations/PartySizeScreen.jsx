@@ -6,7 +6,7 @@ import { Card, Screen, SubmitButton, Text, useSchemaForm } from '../../component
 import { useCheckIn } from '../../components/reservations/detail/useStayMoves.js';
 import { PartyFields } from '../../components/reservations/form/PartyFields';
 import { savedStayValues } from '../../components/reservations/form/stayValues.js';
-import { WithRecord } from '../../components/reservations/WithRecord';
+import { WithRecord } from '../../components/WithRecord';
 import { actions } from '../../store/index.js';
 
 function PartyForm({ stay }) {

@@ -14,14 +14,14 @@ import {
   SubmitButton,
   useSchemaForm,
 } from '../../components/index.js';
-import { changedValues } from '../../components/reservations/changedValues.js';
 import {
   paymentFrom,
   paymentValues,
   typedPaymentSchema,
 } from '../../components/reservations/form/paymentValues.js';
 import { RemoveButton } from '../../components/reservations/RemoveButton';
-import { WithRecord } from '../../components/reservations/WithRecord';
+import { WithRecord } from '../../components/WithRecord';
+import { useChanges } from '../../hooks/useChanges.js';
 import { actions, useCatalog, useRecordsOf } from '../../store/index.js';
 
 function PaymentForm({ stay, payment }) {
@@ -30,6 +30,7 @@ function PaymentForm({ stay, payment }) {
   const timeZone = ownerTimeZone(useCatalog());
   const earlier = useRecordsOf('payments', stay.id);
   const [opened] = useState(payment);
+  const changesIn = useChanges(payment);
   const [id] = useState(() => payment?.id ?? newId());
   const form = useSchemaForm({
     schema: typedPaymentSchema,
@@ -43,7 +44,7 @@ function PaymentForm({ stay, payment }) {
 
   async function save(values) {
     const entry = paymentFrom(values, opened, timeZone);
-    await actions.save('payments', { ...(opened ? changedValues(opened, entry) : entry), id });
+    await actions.save('payments', { ...(payment ? changesIn(entry) : entry), id });
     navigation.goBack();
   }
 

@@ -14,7 +14,7 @@ import { StayPrice } from '../../components/reservations/detail/StayPrice';
 import { StaySummary } from '../../components/reservations/detail/StaySummary';
 import { useStayMoves } from '../../components/reservations/detail/useStayMoves.js';
 import { SourceMark } from '../../components/reservations/SourceMark';
-import { WithRecord } from '../../components/reservations/WithRecord';
+import { WithRecord } from '../../components/WithRecord';
 import { ConnectionBanner } from '../../components/sync/ConnectionBanner';
 import { UnsentMark } from '../../components/sync/UnsentMark';
 import { useCatalog, useRecord, useRecordsOf, useToday } from '../../store/index.js';

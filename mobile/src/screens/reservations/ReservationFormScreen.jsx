@@ -2,7 +2,7 @@ import { isDate } from '@rentals/engine';
 
 import { StayForm } from '../../components/reservations/form/StayForm';
 import { newStayValues, savedStayValues } from '../../components/reservations/form/stayValues.js';
-import { WithRecord } from '../../components/reservations/WithRecord';
+import { WithRecord } from '../../components/WithRecord';
 import { useCatalog, useToday } from '../../store/index.js';
 
 const ifDate = (text) => (isDate(text) ? text : undefined);

@@ -12,7 +12,7 @@ import {
   useFormat,
   useSchemaForm,
 } from '../../components/index.js';
-import { WithRecord } from '../../components/reservations/WithRecord';
+import { WithRecord } from '../../components/WithRecord';
 import { actions } from '../../store/index.js';
 
 const schema = z.object({ agreedPrice: amount });

@@ -2,7 +2,7 @@ import { stayTitle } from '@rentals/engine';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { WithRecord } from '../../components/reservations/WithRecord';
+import { WithRecord } from '../../components/WithRecord';
 import { countEntered } from '../../components/scan/party.js';
 import { Review } from '../../components/scan/Review';
 import { Viewfinder } from '../../components/scan/Viewfinder';

@@ -1,6 +1,4 @@
-import { addDays, countNights } from '@rentals/engine';
-
-import { changedValues } from '../changedValues.js';
+import { addDays, changedFields, countNights } from '@rentals/engine';
 
 export function newStayValues({ unitId, checkIn, checkOut }, units, today) {
   const active = units.filter((unit) => unit.active);
@@ -39,6 +37,12 @@ export const savedStayValues = (stay) => ({
   leadGuest: stay.leadGuest,
   notes: stay.notes,
 });
+
+/** An edit names only what it changes, so that it cannot undo what another device did meanwhile. */
+const changedValues = (before, after) =>
+  Object.fromEntries(
+    changedFields(before, after, Object.keys(after)).map((field) => [field, after[field]]),
+  );
 
 /** What to send for parsed `values`, in a form that opened on the `saved` values of a stay. */
 export function stayChanges(saved, { status, leadGuest, ...values }) {

@@ -1,15 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsComplete, useRecord } from '../../store/index.js';
-import { EmptyState, LoadingState, Screen } from '../index.js';
+import { useIsComplete, useRecord } from '../store/index.js';
+import { Screen } from './Screen';
+import { EmptyState, LoadingState } from './states';
 
 /**
  * Calls `children` with the record that a screen is about, or with null if there is no `id`. One that
  * is deleted while open stays on the screen, so that nothing typed disappears.
  */
 export function WithRecord({ type, id, children }) {
-  const { t } = useTranslation('reservations');
+  const { t } = useTranslation('catalog');
   const isComplete = useIsComplete();
   const current = useRecord(type, id);
   const [last, setLast] = useState(current);
@@ -20,7 +21,7 @@ export function WithRecord({ type, id, children }) {
   return (
     <Screen>
       {isComplete ? (
-        <EmptyState icon="file-question-outline" title={t('gone')} />
+        <EmptyState icon="file-question-outline" title={t('gone')} message={t('goneHint')} />
       ) : (
         <LoadingState />
       )}
