@@ -41,17 +41,16 @@ function ScanShortcut({ stay, today }) {
   const { t } = useTranslation('reservations');
   const navigation = useNavigation();
   const lead = useRecord('guests', stay.leadGuestId);
+  const isReady = stay.status === 'confirmed' && Boolean(lead?.docNumber);
   return (
     <>
       <Button
         {...SHORTCUT}
-        icon="line-scan"
+        icon={isReady ? null : 'line-scan'}
         label={t('action.scan')}
         onPress={() => navigation.navigate('Scan', { reservationId: stay.id })}
       />
-      {stay.status === 'confirmed' && lead?.docNumber ? (
-        <MoveShortcut stay={stay} status="checkedIn" today={today} />
-      ) : null}
+      {isReady && <MoveShortcut stay={stay} status="checkedIn" today={today} />}
     </>
   );
 }

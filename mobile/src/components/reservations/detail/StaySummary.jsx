@@ -50,7 +50,7 @@ export function StaySummary({ stay, today }) {
     phone && ['phone-outline', phone, `tel:${phone.replace(/[^\d+]/g, '')}`],
     email && [
       'email-outline',
-      email,
+      t('guest.email'),
       `mailto:${email.split('@').map(encodeURIComponent).join('@')}`,
     ],
   ].filter(Boolean);
