@@ -22,6 +22,11 @@ index('byChannel', { channelId: 1, recordType: 1, checkOut: 1 }, { channelId: { 
 // checkOut leads checkIn, so a search for nights skips all the stays that are over.
 index('unitNights', { unitId: 1, checkOut: 1, checkIn: 1 }, { unitId: { $gt: '' } });
 index('allNights', { checkOut: 1, checkIn: 1, heldUnitId: 1 }, { checkOut: present });
+// Deleting a plan, promotion or extra first asks whether any reservation names it.
+export const CATALOG_LINKS = ['ratePlanId', 'promotionId', 'extras.extraId'];
+for (const link of CATALOG_LINKS) {
+  index(link, { [link]: 1, createdAt: 1, _id: 1 }, { [link]: { $gt: '' } });
+}
 index('invoiceNumber', { year: 1, sequence: 1 }, { recordType: 'invoices' }, { unique: true });
 index('invoiceDate', { issueDate: 1 }, { recordType: 'invoices' });
 

@@ -1,7 +1,7 @@
 import mongoose from 'mongoose';
 
 import { Refusal, SYNCED_TYPES } from '#engine';
-import { Record, toDocument, toRecord } from '../models/Record.js';
+import { CATALOG_LINKS, Record, toDocument, toRecord } from '../models/Record.js';
 
 const DUPLICATE_KEY = 11000;
 const OLDEST_FIRST = { createdAt: 1, _id: 1 };
@@ -11,7 +11,8 @@ function indexFor(filter) {
   if (filter.reservationId) return 'byReservation';
   if (filter.issueDate) return 'invoiceDate';
   if (filter.channelId) return 'byChannel';
-  return filter.unitId ? 'unitNights' : 'byType';
+  if (filter.unitId) return 'unitNights';
+  return CATALOG_LINKS.find((link) => filter[link]) ?? 'byType';
 }
 
 export const touchingNights = ({ checkIn, checkOut }) => ({

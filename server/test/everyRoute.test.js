@@ -7,22 +7,12 @@ import { apiRoutes } from '../routes/index.js';
 import { newHost, signedOut, startServer } from './support/harness.js';
 import { clientOf } from './support/host.js';
 import { addPhoto } from './support/photo.js';
+import { routesOf } from './support/routeList.js';
 import { publishSite } from './support/siteGuest.js';
 
 const OPEN = ['/health', '/auth/signup', '/auth/login', '/auth/code', '/auth/2fa'];
 const MARK = 'Confidential';
 const DATES = { checkIn: '2030-06-01', checkOut: '2030-06-04' };
-
-/** Read from the routers, so a new route is covered without a change here. */
-const routesOf = ({ stack = [] }) =>
-  stack.flatMap(({ route, handle }) =>
-    route
-      ? Object.keys(route.methods).map((method) => ({
-          method: method.toUpperCase(),
-          path: route.path,
-        }))
-      : routesOf(handle),
-  );
 
 const guarded = routesOf(apiRoutes).filter(({ path }) => !OPEN.includes(path));
 const withId = (path, id) => path.replace(/:\w+/g, id);
