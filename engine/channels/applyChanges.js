@@ -41,6 +41,16 @@ function alert(poll, kind, reservation) {
   poll.notices.push({ level: 'warning', code: kind, params, reservationId: reservation.id });
 }
 
+/**
+ * The reservation for a site's stay, which the site has told with any of these `dates`. A rebooking
+ * stands for it only on those nights: one that the owner moved to others is no longer the site's.
+ */
+async function reservationOf(ledger, id, ...dates) {
+  const current = await currentReservation(ledger, id);
+  const isOnItsNights = current && dates.some((each) => sharesNights(current, each));
+  return isOnItsNights ? current : ledger.get('reservations', id);
+}
+
 /** Another listed stay whose reservation the owner cancelled in order to join it to this one. */
 async function joinedStay({ ledger, listed }, reservation) {
   for (const other of listed.filter((stay) => !stay.asBlock && sharesNights(stay, reservation))) {
@@ -51,7 +61,7 @@ async function joinedStay({ ledger, listed }, reservation) {
 }
 
 async function cancel(poll, { stay }) {
-  const saved = await currentReservation(poll.ledger, stay.id);
+  const saved = await reservationOf(poll.ledger, stay.id, stay);
   if (!saved || !holdsNights(saved)) return;
   if (saved.status === 'checkedIn' || saved.status === 'checkedOut') {
     return alert(poll, 'cancelledAfterArrival', saved);
@@ -68,7 +78,7 @@ async function cancel(poll, { stay }) {
 
 async function update(poll, { stay, before }) {
   const { ledger, channel } = poll;
-  const saved = await currentReservation(ledger, stay.id);
+  const saved = await reservationOf(ledger, stay.id, before, stay);
   if (!saved) return add(poll, { stay });
   if (!holdsNights(saved))
     return report(poll, 'warning', 'closedStayChanged', { ...saved, ...datesOf(stay) });
@@ -84,7 +94,10 @@ async function update(poll, { stay, before }) {
   if (stored.invoiceId && isRebilled) alert(poll, 'changedAfterInvoice', stored);
 }
 
-/** The same booking, left behind by a channel that was removed and is now connected again. */
+/**
+ * The same booking, left behind by a channel that was removed and is now connected again. Dates alone
+ * say so only at a feed's first poll: later, the same dates are a second guest.
+ */
 async function orphanOf({ ledger, channel, channelIds }, fields) {
   const { reservations } = await ledger.occupants(rangeOf(fields));
   return reservations.find(
@@ -93,7 +106,7 @@ async function orphanOf({ ledger, channel, channelIds }, fields) {
       !channelIds.includes(other.channelId) &&
       holdsNights(other) &&
       ((other.externalRef && other.externalRef === fields.externalRef) ||
-        (channel.unitId && sameDates(other, fields))),
+        (channel.unitId && !channel.lastSyncAt && sameDates(other, fields))),
   );
 }
 
@@ -112,7 +125,7 @@ async function succeed(poll, closed, { stay, follows }) {
 
 async function add(poll, { stay, follows }) {
   const { ledger, channel } = poll;
-  const earlier = follows && (await currentReservation(ledger, follows.id));
+  const earlier = follows && (await reservationOf(ledger, follows.id, follows, stay));
   if (earlier && findById(ledger.catalog.units, earlier.unitId)) {
     const isSameStay = holdsNights(earlier)
       ? earlier.status !== 'checkedOut'
@@ -122,7 +135,7 @@ async function add(poll, { stay, follows }) {
       stay.id = earlier.id;
       return holdsNights(earlier) && update(poll, { stay, before: follows });
     }
-    if (earlier.cancelledByChannel) {
+    if (earlier.cancelledByChannel && !holdsNights(earlier) && !earlier.rebookedAs) {
       return report(poll, 'info', 'stayAdded', await succeed(poll, earlier, { stay, follows }));
     }
   }

@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import fc from 'fast-check';
 
-import { changeStatus, Refusal } from '#engine';
+import { changeStatus, rebook, Refusal } from '#engine';
 import { applyCalendar, applyMessages } from '#engine/channels/applyPoll.js';
-import { parseChannel } from '#engine/channels/channelRecords.js';
+import { parseChannel, removeChannel } from '#engine/channels/channelRecords.js';
 import { exportedEvents } from '#engine/channels/closedNights.js';
 import { blockToStay, stayToBlock } from '#engine/channels/convert.js';
 import { channelTrouble } from '#engine/channels/health.js';
@@ -152,6 +153,53 @@ test('a stay turned into a block, and back, remains so', async () => {
   await books.run(blockToStay, block.id, {});
   await poll(feed);
   assert.deepEqual([summary(), books.find('blocks')], [['10-13 cancelled', '10-13 confirmed'], []]);
+});
+
+test("a site's cancellation ends a stay that was rebooked on its nights, and none that left them", async () => {
+  for (const [dates, successor] of [
+    [june(11, 14), '11-14 cancelled'],
+    [june(20, 23), '20-23 confirmed'],
+  ]) {
+    const { books, poll, inJune, summary } = await connected();
+    await poll(airbnbCalendar([june(10, 13, 'HM1'), OTHER]));
+    const [{ id }] = inJune();
+    await books.run(changeStatus, id, { status: 'cancelled' });
+    await books.run(rebook, id, dates);
+    await poll(airbnbCalendar([OTHER]));
+    assert.deepEqual(summary(), ['10-13 cancelled', successor]);
+  }
+});
+
+test('nights that a site sells again are held, though their first guest was rebooked to others', async () => {
+  const { books, poll, inJune, summary } = await connected();
+  await poll(bookingComCalendar([june(12, 19), OTHER]));
+  const [{ id }] = inJune();
+  await books.save('payments', { reservationId: id, amount: 50 });
+  await poll(bookingComCalendar([OTHER]));
+  await books.run(rebook, id, june(22, 29));
+  await poll(bookingComCalendar([june(12, 19), OTHER]));
+  assert.deepEqual(summary(), ['12-19 cancelled', '22-29 confirmed', '12-19 confirmed']);
+  assert.deepEqual(
+    inJune().map(({ paidTotal }) => paidTotal),
+    ['0.00', '50.00', '0.00'],
+  );
+});
+
+test("a removed channel's stay is known by its dates only at another channel's first poll", async () => {
+  for (const [lastSyncAt, conflicts] of [
+    [null, [false]],
+    ['2027-01-06T09:45:00.000Z', [false, true]],
+  ]) {
+    const { books, channel, poll, inJune } = await connected();
+    await poll(airbnbCalendar([june(12, 19, 'HM1')]));
+    await books.run(removeChannel, channel.id);
+    const other = { ...channel, id: randomUUID(), lastSyncAt };
+    await books.run(applyCalendar, other, read(bookingComCalendar([june(12, 19)])));
+    assert.deepEqual(
+      inJune().map(({ conflict }) => conflict),
+      conflicts,
+    );
+  }
 });
 
 test('a cancelled event after check-in changes nothing and alerts', async () => {
