@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { oldestFirst } from '@rentals/engine';
 import { overallStatus } from '@rentals/engine/channels/health.js';
 import { useTranslation } from 'react-i18next';
@@ -21,9 +22,25 @@ import { useCatalog, useRecords } from '../../store/index.js';
 const ICONS = { ical: 'calendar-sync-outline', alpinebits: 'swap-horizontal' };
 const LOG_ENTRIES = 8;
 
+function ChannelRow({ channel }) {
+  const { t } = useTranslation('channels');
+  const navigation = useNavigation();
+  const { units } = useCatalog();
+  return (
+    <ListRow
+      icon={channel.fault ? 'alert-circle-outline' : ICONS[channel.protocol]}
+      tone={channel.fault ? 'bad' : 'brand'}
+      title={`${channel.name} · ${unitNamesOf(channel, units)}`}
+      subtitle={`${t(`status.${channel.status}`)}\n${lastSyncText(channel.lastSyncAt, t)}`}
+      onPress={() => navigation.navigate('Channel', { id: channel.id })}
+    />
+  );
+}
+
+const rowOf = (channel) => <ChannelRow key={channel.id} channel={channel} />;
+
 export function ChannelsScreen({ navigation }) {
   const { t } = useTranslation('channels');
-  const { units } = useCatalog();
   const channels = [...useRecords('channels')].sort(oldestFirst);
   const [managers, engines] = ['channelManager', 'bookingEngine'].map((kind) =>
     channels.filter((channel) => channel.kind === kind),
@@ -40,16 +57,6 @@ export function ChannelsScreen({ navigation }) {
     if (protocol) navigation.navigate('ChannelForm', { protocol });
   }
 
-  const rowOf = (channel) => (
-    <ListRow
-      key={channel.id}
-      icon={channel.fault ? 'alert-circle-outline' : ICONS[channel.protocol]}
-      tone={channel.fault ? 'bad' : 'brand'}
-      title={`${channel.name} · ${unitNamesOf(channel, units)}`}
-      subtitle={`${t(`status.${channel.status}`)}\n${lastSyncText(channel.lastSyncAt, t)}`}
-      onPress={() => navigation.navigate('Channel', { id: channel.id })}
-    />
-  );
   const hasAny = channels.length > 0;
   const connectButton = (
     <Button

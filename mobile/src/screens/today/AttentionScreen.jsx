@@ -1,4 +1,5 @@
 import { staysNeedingAttention } from '@rentals/engine/attention.js';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
@@ -13,7 +14,9 @@ import { sizes } from '../../theme/index.js';
 export function AttentionScreen({ route, navigation }) {
   const { t } = useTranslation('today');
   const { kind } = route.params;
-  const needs = staysNeedingAttention(useOpenReservations(), useLocalToday());
+  const stays = useOpenReservations();
+  const todayOf = useLocalToday();
+  const needs = useMemo(() => staysNeedingAttention(stays, todayOf), [stays, todayOf]);
   const paddingBottom = useBottomClearance();
   const open = (id) => navigation.navigate(routeFor(kind), { id });
 
