@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Card,
+  PercentField,
   Screen,
   Section,
   SelectField,
@@ -115,11 +116,9 @@ export function ChannelFormScreen({ navigation, route }) {
       )}
       <Section title={t('common:optional')}>
         <Card>
-          <TextField
+          <PercentField
             form={form}
             name="commissionPercent"
-            variant="decimal"
-            suffix="%"
             label={t('form.commission')}
             hint={t('form.commissionHint')}
           />
