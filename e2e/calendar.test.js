@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
+import { addDays } from '#engine';
 import { appForTests } from './support/index.js';
 import { button, field, seeText } from './support/stays.js';
 
@@ -17,11 +19,10 @@ test('bars meet under changeover day, and only what is in view is drawn', async 
   await host.book('2027-01-07', '2027-01-10', named('Coming'));
   const page = await openCalendar(t, host);
 
-  const leaving = await bar(page, 'Leaving').boundingBox();
-  const coming = await bar(page, 'Coming').boundingBox();
-  const day = await page.getByTestId('day-2027-01-07').boundingBox();
-  const noon = day.x + day.width / 2;
-  assert.deepEqual([leaving.x + leaving.width, coming.x], [noon - 1, noon + 1]);
+  const shapeOf = (name) => bar(page, name).getByTestId('calendar-bar-shape').boundingBox();
+  const [leaving, coming] = [await shapeOf('Leaving'), await shapeOf('Coming')];
+  const changeover = (await page.getByTestId('day-2027-01-07').boundingBox()).x + 12;
+  assert.deepEqual([leaving.x + leaving.width, coming.x], [changeover - 1, changeover + 1]);
 
   await button(page, 'Next month').click();
   await page.getByTestId('calendar-rows').evaluate((rows) => (rows.scrollTop = 1800));
@@ -47,7 +48,7 @@ test('an empty cell opens the prefilled form, which can close the nights', async
 
   await bar(page, 'Painting').click({ trial: true });
   const { x } = await bar(page, 'Painting').boundingBox();
-  assert.equal(x, (await page.getByTestId('day-2027-01-08').boundingBox()).x + 25);
+  assert.equal(x, (await page.getByTestId('day-2027-01-08').boundingBox()).x);
   const [{ unitId, checkIn, checkOut }] = await host.list('/blocks');
   assert.deepEqual([unitId, checkIn, checkOut], [fig.id, '2027-01-08', '2027-01-10']);
 
@@ -59,6 +60,68 @@ test('an empty cell opens the prefilled form, which can close the nights', async
   await page.getByRole('dialog').getByRole('button', { name: 'Open these nights' }).click();
   await button(page, 'New reservation: Fig, 8 Jan 2027').waitFor();
   assert.deepEqual(await host.list('/blocks'), []);
+});
+
+test('the night after a stay takes a tap in all of its cell', async (t) => {
+  const host = await app.newHost();
+  await host.book('2027-01-05', '2027-01-07');
+  const page = await openCalendar(t, host);
+  await button(page, 'New reservation: Olive, 7 Jan 2027').click({ position: { x: 2, y: 28 } });
+  assert.equal(await field(page, 'Check-in').inputValue(), '2027-01-07');
+});
+
+test('overlapping bars are a whole row high to a thumb, and open their conflict', async (t) => {
+  const host = await app.newHost();
+  await host.book('2027-01-06', '2027-01-09', named('First'));
+  const { leadGuest, ...stay } = host.stay('2027-01-08', '2027-01-10');
+  const queued = { action: 'create', type: 'reservations', fields: { ...stay, ...leadGuest } };
+  const ids = { id: randomUUID(), recordId: randomUUID() };
+  await host.post('/changes', [{ ...queued, ...ids, updatedAt: '2027-01-06T09:00:00.000Z' }]);
+  const page = await openCalendar(t, host);
+  assert.equal((await bar(page, 'First').boundingBox()).height, 56);
+  await bar(page, 'First').click({ position: { x: 20, y: 50 } });
+  await page.waitForURL('**/conflict/*');
+});
+
+test('a save refused for its plan or promo code brings that field into sight', async (t) => {
+  const host = await app.newHost();
+  const plan = { name: 'Weekly', unitIds: [host.unit.id], pricePerNight: 60, minStay: 7 };
+  await host.post('/rate-plans', plan);
+  const page = await app.open(t, { host, path: '/reservation-form?checkIn=2027-02-01' });
+
+  async function saveAndSee(control) {
+    await field(page, 'Last name').fill('Rossi');
+    await field(page, 'Check-in').scrollIntoViewIfNeeded();
+    await button(page, 'Save').click();
+    const isInSight = (element) => element.getBoundingClientRect().top < 600;
+    await page.waitForFunction(isInSight, await control.elementHandle());
+  }
+
+  await field(page, 'Agreed price').fill('50');
+  await button(page, 'Rate plan: Automatic').click();
+  await page.getByRole('radio', { name: /Weekly/ }).click();
+  assert.equal(await field(page, 'Agreed price').inputValue(), '');
+  await saveAndSee(button(page, 'Rate plan: Weekly'));
+  await field(page, 'Check-out').fill('2027-02-08');
+  await field(page, 'Promo code').fill('NONE');
+  await saveAndSee(field(page, 'Promo code'));
+});
+
+test('a long list scrolls to its end, and a found row opens its own stay', async (t) => {
+  const host = await app.newHost();
+  for (let n = 0; n < 70; n += 1) {
+    await host.book(addDays('2027-02-01', n), addDays('2027-02-02', n), named(`Guest${n}x`));
+  }
+  const page = await app.open(t, { host, path: '/reservations' });
+  const list = await page.getByTestId('stay-list').elementHandle();
+  await page.waitForFunction((element) => {
+    element.scrollTop += 600;
+    return element.textContent.includes('Guest69x');
+  }, list);
+
+  await page.getByRole('searchbox').fill('guest64');
+  await page.getByTestId('stay-row').filter({ hasText: 'Guest64x' }).click();
+  await page.getByRole('heading', { name: 'Guest64x' }).waitFor();
 });
 
 test('the list is searched without accents, and filtered', async (t) => {

@@ -1,11 +1,12 @@
 import { styled } from '@tamagui/core';
-import { Children, Fragment } from 'react';
+import { Children, Fragment, useDeferredValue } from 'react';
 
 import { corners, lifts } from '../theme/index.js';
 import { Divider, Row, Stack } from './layout';
 import { Text } from './Text';
 
 const LONG_TITLE = 24;
+const ROWS_ON_A_SCREEN = 10;
 
 export const Card = styled(Stack, {
   padding: 16,
@@ -23,11 +24,13 @@ export const Card = styled(Stack, {
   },
 });
 
-/** A card of rows with a line between them. */
+/** A card of rows with a line between them. Those out of sight are drawn after the first frame. */
 export function RowCard({ children }) {
+  const rows = Children.toArray(children);
+  const drawn = useDeferredValue(Infinity, rows.length > ROWS_ON_A_SCREEN ? ROWS_ON_A_SCREEN : Infinity);
   return (
     <Card padding={0} gap={0} overflow="hidden">
-      {Children.toArray(children).map((row, index) => (
+      {rows.slice(0, drawn).map((row, index) => (
         <Fragment key={row.key}>
           {index > 0 && <Divider marginHorizontal={16} />}
           {row}

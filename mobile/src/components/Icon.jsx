@@ -2,8 +2,7 @@ import Glyph from '@expo/vector-icons/MaterialCommunityIcons';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { corners, useColors } from '../theme/index.js';
-import { Stack } from './layout';
+import { corners, useColors, usePaletteStyles } from '../theme/index.js';
 import { PlainView } from './plain';
 
 export const Icon = memo(function Icon({ name, size = 22, color = 'ink' }) {
@@ -16,16 +15,12 @@ export const Icon = memo(function Icon({ name, size = 22, color = 'ink' }) {
 });
 
 export function IconChip({ name, tone = 'brand', size = 42 }) {
+  const { ground } = usePaletteStyles();
+  const shape = { width: size, height: size, borderRadius: Math.max(corners.chip, size / 3) };
   return (
-    <Stack
-      width={size}
-      height={size}
-      borderRadius={Math.max(corners.chip, size / 3)}
-      backgroundColor={`${tone}-wash`}
-      alignItems="center"
-      justifyContent="center">
+    <PlainView style={[styles.box, ground[`${tone}-wash`], shape]}>
       <Icon name={name} color={tone} size={Math.round(size * 0.52)} />
-    </Stack>
+    </PlainView>
   );
 }
 

@@ -1,5 +1,9 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+
 import { Icon, IconChip } from './Icon';
 import { Row, Stack } from './layout';
+import { PlainView } from './plain';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -37,26 +41,25 @@ export function ListRow({ title, subtitle, icon, tone, leading, trailing, action
 }
 
 /** A label with its value at the right: a line of a price or of a record's details. */
-export function FactRow({ label, value, hint, strong, color }) {
+export const FactRow = memo(function FactRow({ label, value, hint, strong, color }) {
+  const variant = strong ? 'strong' : 'body';
   return (
-    <Row gap={12} alignItems="flex-start" justifyContent="space-between">
-      <Stack flexShrink={1}>
-        <Text variant={strong ? 'strong' : 'body'} color={strong ? 'ink' : 'ink-soft'}>
+    <PlainView style={styles.fact}>
+      <PlainView style={styles.label}>
+        <Text variant={variant} color={strong ? 'ink' : 'ink-soft'}>
           {label}
         </Text>
         {hint ? <Text variant="caption">{hint}</Text> : null}
-      </Stack>
-      <Text
-        variant={strong ? 'strong' : 'body'}
-        color={color}
-        style={{
-          flexShrink: 0,
-          maxWidth: '62%',
-          textAlign: 'right',
-          fontVariant: ['tabular-nums'],
-        }}>
+      </PlainView>
+      <Text variant={variant} color={color} style={styles.value}>
         {value}
       </Text>
-    </Row>
+    </PlainView>
   );
-}
+});
+
+const styles = StyleSheet.create({
+  fact: { flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'space-between', gap: 12 },
+  label: { flexShrink: 1 },
+  value: { flexShrink: 0, maxWidth: '62%', textAlign: 'right', fontVariant: ['tabular-nums'] },
+});

@@ -1,6 +1,6 @@
 import { corners, sizes, useColors } from '../theme/index.js';
 import { Icon } from './Icon';
-import { Stack } from './layout';
+import { PlainView } from './plain';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -30,7 +30,7 @@ export function OptionRow({ option, role = 'button', checked, onPress }) {
         backgroundColor: checked && role === 'radio' ? colors['brand-wash'] : undefined,
       }}>
       {option.icon && <Icon name={option.icon} color={option.destructive ? 'bad' : 'brand'} />}
-      <Stack flex={1}>
+      <PlainView style={{ flex: 1 }}>
         <Text variant={checked ? 'strong' : 'body'} color={option.destructive ? 'bad' : 'ink'}>
           {option.label}
         </Text>
@@ -39,7 +39,7 @@ export function OptionRow({ option, role = 'button', checked, onPress }) {
             {option.hint}
           </Text>
         ) : null}
-      </Stack>
+      </PlainView>
       {mark && <Icon name={mark} color={checked ? 'brand' : 'line-strong'} />}
     </Tappable>
   );

@@ -1,18 +1,19 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { IconButton } from '../Button';
-import { Row, Stack } from '../layout';
+import { PlainView } from '../plain';
 import { Text } from '../Text';
 
 export function Stepper({ label, hint, value, onChange, min = 0, max = 99 }) {
   const { t } = useTranslation();
   const count = Number(value ?? min);
   return (
-    <Row gap={4}>
-      <Stack flex={1}>
+    <PlainView style={styles.row}>
+      <PlainView style={styles.words}>
         <Text variant="strong">{label}</Text>
         {hint ? <Text variant="caption">{hint}</Text> : null}
-      </Stack>
+      </PlainView>
       <IconButton
         variant="soft"
         icon="minus"
@@ -24,7 +25,7 @@ export function Stepper({ label, hint, value, onChange, min = 0, max = 99 }) {
         variant="heading"
         role={undefined}
         aria-live="polite"
-        style={{ minWidth: 36, textAlign: 'center' }}>
+        style={styles.count}>
         {count}
       </Text>
       <IconButton
@@ -34,6 +35,12 @@ export function Stepper({ label, hint, value, onChange, min = 0, max = 99 }) {
         disabled={count >= max}
         onPress={() => onChange(count + 1)}
       />
-    </Row>
+    </PlainView>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  words: { flex: 1 },
+  count: { minWidth: 36, textAlign: 'center' },
+});

@@ -1,14 +1,18 @@
 import { daysBetween, fullName } from '@rentals/engine';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useColors } from '../../../theme/index.js';
-import { Icon, Tappable, Text, useFormat } from '../../index.js';
+import { Icon, Tappable, Text } from '../../index.js';
+import { PlainView } from '../../plain';
 import { sourceColor, sourceName } from '../SourceMark';
 import { DAY_WIDTH, gridText, ROW_HEIGHT } from './grid.js';
 
 const MARGIN = 6;
 const PADDING = 7;
+
+/** Bars meet this far into changeover day, which leaves room for the price of a free night there. */
+export const CHANGEOVER = 12;
 
 /** Kinds of bar differ by icon and outline as well as by colour. */
 export const BAR_LOOKS = {
@@ -32,18 +36,15 @@ export const outlineOf = ({ ground, edge, dashed }, colors) => ({
   borderStyle: dashed ? 'dashed' : 'solid',
 });
 
-/**
- * From the middle of check-in day to the middle of check-out day, so that stays meet on changeover
- * day. It is cut to the days that are drawn, and its label keeps to those in view.
- */
+/** The columns of a record's nights, cut to the days that are drawn, and how much is out of view. */
 function spanOf({ checkIn, checkOut }, { origin, firstDay, dayCount, leftDay }) {
-  const start = Math.max(daysBetween(origin, checkIn) + 0.5, firstDay - 1);
-  const end = Math.min(daysBetween(origin, checkOut) + 0.5, firstDay + dayCount + 1);
-  const hidden = Math.max(0, Math.min(leftDay, end - 0.5) - start);
+  const start = Math.max(daysBetween(origin, checkIn), firstDay - 1);
+  const end = Math.min(daysBetween(origin, checkOut), firstDay + dayCount + 1);
+  const hidden = (Math.min(leftDay, end) - start) * DAY_WIDTH - CHANGEOVER;
   return {
-    left: start * DAY_WIDTH + 1,
-    width: (end - start) * DAY_WIDTH - 2,
-    paddingLeft: hidden * DAY_WIDTH + PADDING,
+    left: start * DAY_WIDTH,
+    width: (end - start) * DAY_WIDTH,
+    hidden: Math.max(0, hidden),
   };
 }
 
@@ -56,28 +57,29 @@ function wordsFor(record, t) {
   return { title: name || source, caption: name ? source : t('guest.noName'), state };
 }
 
-export function Bar({ bar: { record, lane, lanes }, unit, range, onOpen }) {
-  const { t } = useTranslation('reservations');
-  const format = useFormat();
-  const colors = useColors();
+/** Whatever is drawn, a press anywhere in the cells of its nights opens it. */
+export function Bar({ bar: { record, lane, lanes }, conflictId, unit, range, shared }) {
+  const { t, format, colors, onOpen } = shared;
   const look = lookOf(record);
   const { title, caption, state } = wordsFor(record, t);
   const margin = lanes > 1 ? 2 : MARGIN;
   const height = (ROW_HEIGHT - 2 * margin) / lanes;
   const dates = format.range(record.checkIn, record.checkOut);
-  const span = spanOf(record, range);
-  const room = span.width - span.paddingLeft;
+  const { left, width, hidden } = spanOf(record, range);
+  const room = width - hidden - PADDING;
   const isRoomy = room > DAY_WIDTH;
+  const place = { top: margin + lane * height, height, width: width - 2, paddingLeft: hidden + PADDING };
 
   return (
     <Tappable
       testID="calendar-bar"
       label={[title, caption, unit.name, dates, state].filter(Boolean).join(', ')}
-      onPress={() => onOpen(record)}
-      style={[styles.bar, outlineOf(look, colors), span, { top: margin + lane * height, height }]}>
+      onPress={() => onOpen(record, conflictId)}
+      style={[styles.nights, { left, width }]}>
+      <PlainView testID="calendar-bar-shape" style={[styles.bar, outlineOf(look, colors), place]}>
       {look.icon && <Icon name={look.icon} size={15} color={look.ink} />}
       {(isRoomy || (!look.icon && room > DAY_WIDTH / 2)) && (
-        <View style={styles.words}>
+        <PlainView style={styles.words}>
           <Text {...gridText} variant={isRoomy ? 'label' : 'tiny'} color={look.ink}>
             {title}
           </Text>
@@ -86,8 +88,9 @@ export function Bar({ bar: { record, lane, lanes }, unit, range, onOpen }) {
               {caption}
             </Text>
           ) : null}
-        </View>
+        </PlainView>
       )}
+</PlainView>
     </Tappable>
   );
 }
@@ -98,18 +101,23 @@ export function Closure({ block, range }) {
   const colors = useColors();
   const site = block.siteName ?? t('common:source.channel');
   const ground = { backgroundColor: colors['neutral-wash'], borderColor: colors['line-strong'] };
+  const { left, width, hidden } = spanOf(block, range);
+  const place = { left: left + CHANGEOVER, width, paddingLeft: hidden + PADDING };
   return (
-    <View style={[styles.closure, ground, spanOf(block, range)]}>
+    <PlainView style={[styles.closure, ground, place]}>
       <Text {...gridText} variant="tiny" color="neutral">
         {t('calendar.closedOn', { site })}
       </Text>
-    </View>
+    </PlainView>
   );
 }
 
 const styles = StyleSheet.create({
+  nights: { position: 'absolute', height: ROW_HEIGHT },
   bar: {
     position: 'absolute',
+    left: CHANGEOVER + 1,
+    pointerEvents: 'none',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 3,

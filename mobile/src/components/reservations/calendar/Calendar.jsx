@@ -47,7 +47,7 @@ export function Calendar() {
     [origin, leftDay, firstDay, dayCount],
   );
   const shared = useMemo(
-    () => ({ ...presses, catalog, format, colors, bookLabel: t('form.title.new') }),
+    () => ({ ...presses, catalog, t, format, colors, bookLabel: t('form.title.new') }),
     [presses, catalog, format, colors, t],
   );
 

@@ -1,9 +1,10 @@
 import { isWeekendNight } from '@rentals/engine';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { corners, useColors } from '../../../theme/index.js';
 import { Text, useFormat } from '../../index.js';
+import { PlainView } from '../../plain';
 import { DAY_WIDTH, gridText } from './grid.js';
 
 export const HEADING_HEIGHT = 48;
@@ -13,16 +14,16 @@ export const DayHeading = memo(function DayHeading({ day, date, isToday }) {
   const colors = useColors();
   const startsMonth = date.endsWith('-01');
   return (
-    <View testID={`day-${date}`} style={[styles.heading, { left: day * DAY_WIDTH }]}>
+    <PlainView testID={`day-${date}`} style={[styles.heading, { left: day * DAY_WIDTH }]}>
       <Text {...gridText} variant="tiny" color={startsMonth ? 'warm' : 'ink-soft'}>
         {format.date(date, startsMonth ? 'monthShort' : 'weekday')}
       </Text>
-      <View style={[styles.number, isToday && { backgroundColor: colors.hero }]}>
+      <PlainView style={[styles.number, isToday && { backgroundColor: colors.hero }]}>
         <Text {...gridText} variant="strong" color={isToday ? 'on-hero' : 'ink'}>
           {Number(date.slice(8))}
         </Text>
-      </View>
-    </View>
+      </PlainView>
+    </PlainView>
   );
 });
 
@@ -35,7 +36,7 @@ export const DayColumn = memo(function DayColumn({ day, date, isToday }) {
     backgroundColor: colors[ground],
     borderColor: colors[date.endsWith('-01') ? 'line-strong' : 'line'],
   };
-  return <View style={[styles.column, look]} />;
+  return <PlainView style={[styles.column, look]} />;
 });
 
 const slot = { position: 'absolute', top: 0, bottom: 0, width: DAY_WIDTH };

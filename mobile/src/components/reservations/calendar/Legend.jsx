@@ -18,7 +18,8 @@ const swatch = {
 export function Legend({ stays }) {
   const { t } = useTranslation('reservations');
   const colors = useColors();
-  const bySource = new Map(stays.map((stay) => [sourceName(stay, t), stay]));
+  const oneOfEach = new Map(stays.map((stay) => [stay.siteName || stay.source, stay])).values();
+  const bySource = new Map([...oneOfEach].map((stay) => [sourceName(stay, t), stay]));
   const names = {
     pending: t('common:status.pending'),
     block: t('calendar.closed'),

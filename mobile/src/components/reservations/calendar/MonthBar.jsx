@@ -1,5 +1,5 @@
-import moment from 'moment';
-import { useState } from 'react';
+import { addMonths } from '@rentals/engine/finance/months.js';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { sizes } from '../../../theme/index.js';
@@ -17,15 +17,17 @@ import { numbersFrom } from './grid.js';
 
 const MONTHS_TO_PICK = 24;
 
-const monthFrom = (date, months) =>
-  moment.utc(date).startOf('month').add(months, 'months').toISOString().slice(0, 10);
+const monthFrom = (date, months) => `${addMonths(date.slice(0, 7), months)}-01`;
 
 /** Names the month of the `date` in view, and jumps to other months or to today. */
 export function MonthBar({ date, today, onShow, onToday }) {
   const { t } = useTranslation('reservations');
   const format = useFormat();
   const [picking, setPicking] = useState(false);
-  const months = picking ? numbersFrom(0, MONTHS_TO_PICK).map((n) => monthFrom(today, n)) : [];
+  const options = useMemo(() => {
+    const months = numbersFrom(0, MONTHS_TO_PICK).map((n) => monthFrom(today, n));
+    return months.map((value) => ({ value, label: format.date(value, 'month') }));
+  }, [today, format]);
   const step = (months, icon, label) => (
     <IconButton
       variant="plain"
@@ -50,7 +52,7 @@ export function MonthBar({ date, today, onShow, onToday }) {
         open={picking}
         onClose={() => setPicking(false)}
         title={t('calendar.month')}
-        options={months.map((value) => ({ value, label: format.date(value, 'month') }))}
+        options={options}
         value={`${date.slice(0, 8)}01`}
         onChange={onShow}
       />

@@ -1,12 +1,13 @@
-import { addDays } from '@rentals/engine';
+import { addDays, sharesNights } from '@rentals/engine';
 import { calendarRow, holdsNight } from '@rentals/engine/calendar.js';
 import { priceNights } from '@rentals/engine/pricing/nights.js';
 import { memo, useMemo } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 
 import { textStyles, useColors } from '../../../theme/index.js';
 import { Text } from '../../index.js';
-import { Bar, Closure } from './Bar';
+import { PlainView } from '../../plain';
+import { Bar, CHANGEOVER, Closure } from './Bar';
 import { DAY_WIDTH, gridText, numbersFrom, ROW_HEIGHT } from './grid.js';
 
 function nightPrice(catalog, unit, checkIn) {
@@ -14,7 +15,7 @@ function nightPrice(catalog, unit, checkIn) {
   return nights[0].price;
 }
 
-const FreeNight = memo(function FreeNight({ day, date, unit, showsPrice, closure, shared }) {
+const FreeNight = memo(function FreeNight({ day, date, unit, showsPrice, followsBar, closure, shared }) {
   const { catalog, format, colors, onBook, bookLabel } = shared;
   return (
     <Pressable
@@ -25,6 +26,7 @@ const FreeNight = memo(function FreeNight({ day, date, unit, showsPrice, closure
       style={({ pressed }) => [
         styles.cell,
         { left: day * DAY_WIDTH },
+        followsBar && styles.afterBar,
         pressed && { backgroundColor: colors['brand-wash'] },
       ]}>
       {showsPrice && (
@@ -36,6 +38,12 @@ const FreeNight = memo(function FreeNight({ day, date, unit, showsPrice, closure
   );
 });
 
+/** Bars that share nights are too thin to press one by one, so each leads to their conflict. */
+function conflictOver({ record }, bars) {
+  const sharing = bars.map((bar) => bar.record).filter((other) => sharesNights(record, other));
+  return [record, ...sharing].find((each) => each.conflict);
+}
+
 /** One unit's free nights, each with its price, and its bars. `shared` is the same for every row. */
 export const UnitRow = memo(function UnitRow({ row, unit, occupants, range, today, shared }) {
   const { bars, closures } = useMemo(() => calendarRow(unit.id, occupants), [unit.id, occupants]);
@@ -44,14 +52,14 @@ export const UnitRow = memo(function UnitRow({ row, unit, occupants, range, toda
   function cellFor(day) {
     const date = addDays(range.origin, day);
     if (bars.some(({ record }) => holdsNight(record, date))) return null;
-    const isHalfCovered = bars.some(({ record }) => record.checkOut === date);
     return (
       <FreeNight
         key={date}
         day={day}
         date={date}
         unit={unit}
-        showsPrice={date >= today && !isHalfCovered}
+        showsPrice={date >= today}
+        followsBar={bars.some(({ record }) => record.checkOut === date)}
         closure={closures.find((block) => holdsNight(block, date))}
         shared={shared}
       />
@@ -59,23 +67,23 @@ export const UnitRow = memo(function UnitRow({ row, unit, occupants, range, toda
   }
 
   return (
-    <View testID="calendar-row" style={[styles.row, { top: row * ROW_HEIGHT, borderColor: line }]}>
+    <PlainView testID="calendar-row" style={[styles.row, { top: row * ROW_HEIGHT, borderColor: line }]}>
       {numbersFrom(range.firstDay, range.dayCount).map(cellFor)}
       {closures.map((block) => (
         <Closure key={block.id} block={block} range={range} />
       ))}
       {bars.map((bar) => (
-        <Bar key={bar.record.id} bar={bar} unit={unit} range={range} onOpen={shared.onOpen} />
+        <Bar key={bar.record.id} bar={bar} conflictId={conflictOver(bar, bars)?.id} unit={unit} range={range} shared={shared} />
       ))}
-    </View>
+    </PlainView>
   );
 });
 
 export const UnitName = memo(function UnitName({ row, name, place }) {
   const { line } = useColors();
   return (
-    <View style={[styles.row, styles.name, { top: row * ROW_HEIGHT, borderColor: line }]}>
-      <Text {...gridText} variant="label" numberOfLines={2} style={styles.tight}>
+    <PlainView style={[styles.row, styles.name, { top: row * ROW_HEIGHT, borderColor: line }]}>
+      <Text {...gridText} variant="label" numberOfLines={name.includes(' ') ? 2 : 1} style={styles.tight}>
         {name}
       </Text>
       {place ? (
@@ -83,7 +91,7 @@ export const UnitName = memo(function UnitName({ row, name, place }) {
           {place}
         </Text>
       ) : null}
-    </View>
+    </PlainView>
   );
 });
 
@@ -98,5 +106,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  afterBar: { paddingLeft: CHANGEOVER },
   price: { fontSize: textStyles.tiny.fontSize },
 });

@@ -1,6 +1,6 @@
 export const DAY_WIDTH = 48;
 export const ROW_HEIGHT = 56;
-export const NAMES_WIDTH = 88;
+export const NAMES_WIDTH = 100;
 
 /** The calendar scrolls this many days back from today, and as many ahead. */
 export const REACH = 730;

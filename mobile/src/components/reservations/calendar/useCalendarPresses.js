@@ -6,8 +6,10 @@ export function useCalendarPresses() {
   const navigation = useNavigation();
   return useMemo(
     () => ({
-      onOpen: ({ id, leadGuest }) =>
-        navigation.navigate(leadGuest ? 'ReservationDetail' : 'Block', { id }),
+      onOpen: ({ id, leadGuest }, conflictId) =>
+        conflictId
+          ? navigation.navigate('Conflict', { id: conflictId })
+          : navigation.navigate(leadGuest ? 'ReservationDetail' : 'Block', { id }),
       onBook: (unitId, checkIn, channelBlock) =>
         channelBlock
           ? navigation.navigate('ChannelBlock', { id: channelBlock.id, checkIn })

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { sizes } from '../../../theme/index.js';
@@ -26,11 +26,13 @@ export function useGridView() {
   const [topRow, setTopRow] = useState(0);
   const { scroller, follower } = useDayScroll(OPENING_DAY * DAY_WIDTH);
 
+  // The first frame holds only what is in view.
+  const spareDays = useDeferredValue(SPARE_DAYS, 0);
   const daysInView = Math.ceil((Math.min(width, sizes.column) - NAMES_WIDTH) / DAY_WIDTH);
   return {
     leftDay,
-    firstDay: leftDay - SPARE_DAYS,
-    dayCount: daysInView + 2 * SPARE_DAYS,
+    firstDay: leftDay - spareDays,
+    dayCount: daysInView + 2 * spareDays,
     firstRow: Math.max(0, topRow - SPARE_ROWS),
     endRow: topRow + Math.ceil((height - HEIGHT_OF_CONTROLS) / ROW_HEIGHT) + 1,
     follower,

@@ -3,19 +3,26 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCatalog } from '../../../store/index.js';
-import { Card, FieldFrame, Input, Select, SwitchField, useFormat } from '../../index.js';
+import {
+  Card,
+  FieldFrame,
+  Input,
+  problemText,
+  Select,
+  SwitchField,
+  useFormat,
+  useFramedField,
+} from '../../index.js';
 import { useQuote } from './LiveQuote';
-import { useRuleField } from './useRuleField.js';
 
+/** Shows a broken rule at once, and scrolls into sight when a save is refused for it. */
 function RuleField({ as: Control, form, name, problems, hint, onChange, ...rest }) {
-  const field = useRuleField(form, name, problems);
-  const change = (value) => {
-    field.onChange(value);
-    onChange?.(value);
-  };
+  const { frame, input, field } = useFramedField(form, name, onChange);
+  const problem = problems.find((each) => each.field === name);
+  const error = problem ? problemText(problem) : field.error;
   return (
-    <FieldFrame label={rest.label} hint={hint} error={field.error}>
-      <Control {...field} onChange={change} {...rest} />
+    <FieldFrame ref={frame} label={rest.label} hint={hint} error={error}>
+      <Control ref={input} {...field} error={error} {...rest} />
     </FieldFrame>
   );
 }
@@ -38,6 +45,11 @@ const Fields = memo(function Fields({ form, saved, problems, unitId, ratePlanId,
       hint: `${format.money(pricePerNight)} ${t('chargeBy.perNight')}`,
     })),
   ];
+
+  // An agreed sum would override the plan that was just picked.
+  function pickPlan(id) {
+    if (id) form.setValue('agreedPrice', null, { shouldDirty: true });
+  }
 
   function startOver(reprices) {
     for (const name of ['ratePlanId', 'agreedPrice']) {
@@ -63,7 +75,7 @@ const Fields = memo(function Fields({ form, saved, problems, unitId, ratePlanId,
           name="ratePlanId"
           label={t('form.plan')}
           options={options}
-          onChange={(id) => id && form.setValue('agreedPrice', null, { shouldDirty: true })}
+          onChange={pickPlan}
         />
       )}
       <RuleField
