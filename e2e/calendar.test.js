@@ -99,7 +99,7 @@ test('a save refused for its plan or promo code brings that field into sight', a
 
   await field(page, 'Agreed price').fill('50');
   await button(page, 'Rate plan: Automatic').click();
-  await page.getByRole('radio', { name: /Weekly/ }).click();
+  await page.getByRole('radio', { name: /^Weekly/ }).click();
   assert.equal(await field(page, 'Agreed price').inputValue(), '');
   await saveAndSee(button(page, 'Rate plan: Weekly'));
   await field(page, 'Check-out').fill('2027-02-08');
