@@ -1,5 +1,7 @@
-import axe from 'axe-core';
+import fs from 'node:fs';
+import { createRequire } from 'node:module';
 
+const AXE = fs.readFileSync(createRequire(import.meta.url).resolve('axe-core/axe.min.js'), 'utf8');
 const GRAVE = ['serious', 'critical'];
 // More than the longest screen needs, and less than a list of every country.
 const MOST_GROWTH = 3000;
@@ -60,26 +62,28 @@ function heightOutOfSight() {
   return Math.max(0, ...hidden);
 }
 
-async function contrastFaults(page, colorScheme) {
-  await page.emulateMedia({ colorScheme });
-  const faults = await axeFaults(page, { runOnly: ['color-contrast'] });
-  return faults.map((fault) => `in ${colorScheme}, ${fault}`);
-}
-
-/** The faults of layout, and every serious or critical one that axe-core finds in light or dark. */
+/**
+ * The faults of layout, and every serious or critical one that axe-core finds in light or dark. It
+ * leaves the page in the other scheme, since drawing it anew is the slowest part.
+ */
 export async function faultsOn(page) {
-  if (!(await page.evaluate(() => 'axe' in globalThis))) await page.evaluate(axe.source);
-  const faults = [...(await axeFaults(page)), ...(await page.evaluate(layoutFaults))];
+  if (!(await page.evaluate(() => 'axe' in globalThis))) await page.evaluate(AXE);
+  const size = page.viewportSize();
+  const faults = await page.evaluate(layoutFaults);
 
   // axe-core judges no contrast in what a scrolling view has out of sight, so the window grows.
-  const size = page.viewportSize();
   const more = Math.min(await page.evaluate(heightOutOfSight), MOST_GROWTH);
   if (more > 0) {
+    faults.push(...(await axeFaults(page, { runOnly: ['scrollable-region-focusable'] })));
     await page.setViewportSize({ ...size, height: size.height + more });
-    faults.push(...(await contrastFaults(page, 'light')));
   }
-  faults.push(...(await contrastFaults(page, 'dark')));
-  await page.emulateMedia({ colorScheme: 'light' });
+  faults.push(...(await axeFaults(page)));
+
+  const isDark = await page.evaluate(
+    () => globalThis.matchMedia('(prefers-color-scheme: dark)').matches,
+  );
+  await page.emulateMedia({ colorScheme: isDark ? 'light' : 'dark' });
+  faults.push(...(await axeFaults(page, { runOnly: ['color-contrast'] })));
   await page.setViewportSize(size);
   return faults;
 }
