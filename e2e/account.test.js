@@ -3,11 +3,11 @@ import { test } from 'node:test';
 import { TOTP } from 'otpauth';
 
 import { appForTests, screenshot } from './support/index.js';
+import { button, field } from './support/stays.js';
 
 const app = appForTests();
 
-const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
-const field = (page, label) => page.getByLabel(label, { exact: true }).filter({ visible: true });
+const press = (page, name) => button(page, name).click();
 const untilSignedIn = (page) => page.getByRole('tab', { name: 'Settings' }).waitFor();
 
 async function signIn(page, { email, password }) {

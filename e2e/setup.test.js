@@ -3,16 +3,16 @@ import { test } from 'node:test';
 import sharp from 'sharp';
 
 import { appForTests } from './support/index.js';
+import { field, seeText } from './support/stays.js';
 
 const app = appForTests();
 
 const press = (page, name) => page.getByRole('button', { name }).last().click();
-const sees = (page, text) => page.getByText(text).filter({ visible: true }).first().waitFor();
 const sheetGone = (page) => page.getByRole('dialog').waitFor({ state: 'detached' });
 
 async function fill(scope, values) {
   for (const [label, value] of Object.entries(values)) {
-    await scope.getByLabel(label, { exact: true }).filter({ visible: true }).fill(value);
+    await field(scope, label).fill(value);
   }
 }
 
@@ -51,11 +51,11 @@ test('acceptance 1: a new account finishes onboarding and Today shows the empty 
   await fill(page, { 'Unit name': 'Olive', 'Base price a night': '80,50' });
   await press(page, 'Finish');
 
-  await sees(page, 'No arrivals or departures today');
+  await seeText(page, 'No arrivals or departures today');
   await page.getByRole('tab', { name: 'Properties' }).click();
   await press(page, 'Villa Mare');
   await page.reload();
-  await sees(page, '2 guests · €80.50 a night');
+  await seeText(page, '2 guests · €80.50 a night');
   await press(page, 'Back');
   await page.getByRole('tab', { name: 'Today', selected: true }).waitFor();
 });
@@ -77,17 +77,17 @@ test('a plan, a promotion, an extra and tourist tax typed into the forms price a
   await sheetGone(page);
   await press(page, 'Copy to next year');
   await save(page);
-  await sees(page, 'Olive · 2 seasons');
+  await seeText(page, 'Olive · 2 seasons');
   await press(page, 'Back');
 
   await press(page, 'Promotions');
   await press(page, 'Add promotion');
   await fill(page, { Name: 'Friends', Discount: '110', 'Promo code': ' friend ' });
   await press(page, 'Save');
-  await sees(page, 'Enter a percentage from 0 to 100');
+  await seeText(page, 'Enter a percentage from 0 to 100');
   await fill(page, { Discount: '10' });
   await save(page);
-  await sees(page, '10% off · code FRIEND');
+  await seeText(page, '10% off · code FRIEND');
   await press(page, 'Back');
 
   await press(page, 'Extras');
@@ -130,7 +130,7 @@ test('photos are added and removed, and saving the unit keeps them', async (t) =
   }
 
   await addPhotos([{ name: 'notes.png', buffer: Buffer.from('not a picture') }]);
-  await sees(page, 'This file is not a picture that can be read');
+  await seeText(page, 'This file is not a picture that can be read');
   await addPhotos(['terrace.png', 'kitchen.png'].map((name) => ({ name, buffer })));
   const shown = page.getByRole('button', { name: 'Photo 2' }).locator('img');
   await page.waitForFunction((image) => image.naturalWidth === 640, await shown.elementHandle());
@@ -153,7 +153,7 @@ test('a refused setting stays typed, and Back or a reload asks before losing it'
   await fill(page, { 'Business name': 'Villa Perić' });
   await select(page, 'Currency', 'AED');
   await press(page, 'Save');
-  await sees(page, 'The currency cannot change once a reservation has a price.');
+  await seeText(page, 'The currency cannot change once a reservation has a price.');
 
   const asked = page.waitForEvent('dialog');
   await page.evaluate(() => void setTimeout(() => globalThis.location.reload()));

@@ -3,11 +3,11 @@ import { test } from 'node:test';
 
 import { addPhoto } from '../server/test/support/photo.js';
 import { appForTests, screenshot } from './support/index.js';
+import { button, field } from './support/stays.js';
 
 const app = appForTests({ clock: '2030-05-01T08:00:00Z' });
 
-const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
-const field = (page, label) => page.getByLabel(label, { exact: true });
+const press = (page, name) => button(page, name).click();
 
 test("a guest without scripts books on the published website, and the host's Today shows it", async (t) => {
   const host = await app.newHost({ owner: { accommodationTaxRate: 13, pricesIncludeTax: true } });

@@ -6,11 +6,13 @@ import {
   AmountField,
   DateField,
   Screen,
+  Select,
   SubmitButton,
   TextField,
   useSchemaForm,
 } from '../src/components/index.js';
 import { i18n } from '../src/i18n/index.js';
+import { countryOptions } from '../src/i18n/places.js';
 import { press, renderScreen, type } from './support/render';
 
 function openForm(save, given) {
@@ -97,6 +99,13 @@ test('leaving with unsaved typing asks first', async () => {
   await press('Back');
   await press('Discard');
   expect(screen.getByText('The screen before')).toBeOnTheScreen();
+});
+
+test('a long list is searched without its accents', async () => {
+  await renderScreen(() => <Select label="Country" options={countryOptions('hr')} />);
+  await press('Country: Choose');
+  await type('Search', 'madar');
+  expect(screen.getByRole('radio')).toHaveTextContent(/Mađarska/);
 });
 
 test("the system's date picker gives the day that it shows", async () => {

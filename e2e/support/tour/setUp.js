@@ -21,7 +21,7 @@ export async function tourCatalog(guide, { host, plan, promotion, extra }) {
   await sheet('season', 'catalog:season.add');
   await visit('promotions', '/promotions', 'catalog:promotion.title');
   await visit('promotion', `/promotion/${promotion.id}`, 'catalog:promotion.codeHint');
-  await visit('deleted record', '/extra/deleted', 'catalog:goneHint');
+  await visit('deleted record', '/extra/deleted', 'common:goneHint');
   await visit('extra', `/extra/${extra.id}`, 'catalog:extra.chargeBy');
   await fill('catalog:extra.price', '15');
   await sheet('discard question', 'common:back');

@@ -69,7 +69,7 @@ export function Button({ label, variant = 'main', compact, grow, style, ...rest 
       <Text
         variant={compact ? 'label' : 'strong'}
         color={looks[variant].ink}
-        style={{ textAlign: 'center' }}>
+        style={{ minWidth: 0, textAlign: 'center' }}>
         {label}
       </Text>
     </ButtonFrame>

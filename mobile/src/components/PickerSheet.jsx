@@ -1,3 +1,4 @@
+import { spellingsOf } from '@rentals/engine/search.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
@@ -11,21 +12,20 @@ import { Text } from './Text';
 
 const SEARCH_FROM = 12;
 
-const plain = (text) =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
+function matching(options, query) {
+  const [wanted] = spellingsOf(query.trim());
+  if (!wanted) return options;
+  return options.filter(({ label, hint = '' }) =>
+    spellingsOf(`${label} ${hint}`).some((spelling) => spelling.includes(wanted)),
+  );
+}
 
 /** Picks one value or, with `multiple`, a list of them. A long list can be searched. */
 export function PickerSheet({ open, onClose, title, options, value, multiple, onChange }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const searchable = options.length >= SEARCH_FROM;
-  const wanted = plain(query.trim());
-  const found = wanted
-    ? options.filter(({ label, hint = '' }) => plain(`${label} ${hint}`).includes(wanted))
-    : options;
+  const found = matching(options, query);
   const isChosen = (option) => (multiple ? value.includes(option.value) : value === option.value);
   // In a long list the current choice would be out of sight.
   const listed =

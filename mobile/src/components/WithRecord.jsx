@@ -10,7 +10,7 @@ import { EmptyState, LoadingState } from './states';
  * is deleted while open stays on the screen, so that nothing typed disappears.
  */
 export function WithRecord({ type, id, children }) {
-  const { t } = useTranslation('catalog');
+  const { t } = useTranslation();
   const isComplete = useIsComplete();
   const current = useRecord(type, id);
   const [last, setLast] = useState(current);

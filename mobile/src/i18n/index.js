@@ -19,10 +19,16 @@ export const languageOptions = Object.entries(languageNames).map(([value, label]
 const deviceLanguage =
   getLocales().find(({ languageCode }) => languageCode in languageNames)?.languageCode ?? 'en';
 
-/** The owner's currency and time zone, which every formatter defaults to. */
-export const useRegion = create(() => ({ currency: undefined, timeZone: undefined }));
+/** The language in use, and the owner's currency and time zone: what every formatter needs. */
+export const useRegion = create(() => ({
+  language: deviceLanguage,
+  currency: undefined,
+  timeZone: undefined,
+}));
 
 export const i18n = createInstance();
+
+i18n.on('languageChanged', (language) => useRegion.setState({ language }));
 
 i18n.use(initReactI18next).init({
   lng: deviceLanguage,

@@ -1,8 +1,7 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRecord } from '../../store/index.js';
-import { Card, EmptyState, IconButton, Screen, SubmitButton, SwitchField } from '../index.js';
+import { Card, IconButton, Screen, SubmitButton, SwitchField } from '../index.js';
+import { WithRecord } from '../WithRecord';
 
 /** The screen around a `useRecordForm`. */
 export function RecordEditor({ editor: { form, save, remove }, children, ...heading }) {
@@ -28,24 +27,15 @@ export function ActiveCard({ form, hint }) {
   );
 }
 
-/**
- * Makes a screen of `View`, giving it the record that the route's `id` names, or none for a new one.
- * A record that is deleted while its screen is open stays drawn until the screen closes.
- */
+/** Makes a screen of `View`, giving it the record that the route's `id` names, or none for a new one. */
 export function withRecord(type, View) {
-  return function RecordScreen({ route, navigation }) {
-    const { t } = useTranslation('catalog');
-    const params = route.params ?? {};
-    const current = useRecord(type, params.id);
-    const [opened] = useState(current);
-    const record = current ?? opened;
-    if (params.id && !record) {
-      return (
-        <Screen>
-          <EmptyState icon="magnify-close" title={t('gone')} message={t('goneHint')} />
-        </Screen>
-      );
-    }
-    return <View key={params.id} record={record} params={params} navigation={navigation} />;
+  return function RecordScreen({ route: { params = {} }, navigation }) {
+    return (
+      <WithRecord type={type} id={params.id}>
+        {(record) => (
+          <View key={params.id} record={record} params={params} navigation={navigation} />
+        )}
+      </WithRecord>
+    );
   };
 }
