@@ -85,7 +85,12 @@ test('overlapping bars are a whole row high to a thumb, and open their conflict'
 
 test('a save refused for its plan or promo code brings that field into sight', async (t) => {
   const host = await app.newHost();
-  const plan = { name: 'Weekly', unitIds: [host.unit.id], pricePerNight: 60, minStay: 7 };
+  const plan = {
+    name: 'Spring',
+    unitIds: [host.unit.id],
+    pricePerNight: 60,
+    validFrom: '2027-03-01',
+  };
   await host.post('/rate-plans', plan);
   const page = await app.open(t, { host, path: '/reservation-form?checkIn=2027-02-01' });
 
@@ -99,10 +104,10 @@ test('a save refused for its plan or promo code brings that field into sight', a
 
   await field(page, 'Agreed price').fill('50');
   await button(page, 'Rate plan: Automatic').click();
-  await page.getByRole('radio', { name: /^Weekly/ }).click();
+  await page.getByRole('radio', { name: /^Spring/ }).click();
   assert.equal(await field(page, 'Agreed price').inputValue(), '');
-  await saveAndSee(button(page, 'Rate plan: Weekly'));
-  await field(page, 'Check-out').fill('2027-02-08');
+  await saveAndSee(button(page, 'Rate plan: Spring'));
+  await field(page, 'Check-in').fill('2027-03-08');
   await field(page, 'Promo code').fill('NONE');
   await saveAndSee(field(page, 'Promo code'));
 });
