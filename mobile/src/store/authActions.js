@@ -1,7 +1,8 @@
 import { actions } from './index.js';
+import { server } from './server.js';
 
-const post = (path, data) => actions.callServer({ method: 'post', url: `/auth/${path}`, data });
-const get = (path) => actions.callServer({ url: `/auth/${path}`, quiet: true });
+const post = (path, data) => server.post(`/auth/${path}`, data);
+const get = (path) => server.get(`/auth/${path}`);
 
 /** Signs the device in and gives null, or gives the challenge if a second step is due. */
 const signingIn = (path) => async (data) => {
@@ -26,5 +27,4 @@ export async function loadSecurity() {
   return { recoveryCodesLeft: twoStep.recoveryCodesLeft, signIns: items };
 }
 
-export const endSignIn = (id) =>
-  actions.callServer({ method: 'delete', url: `/auth/sessions/${id}` });
+export const endSignIn = (id) => server.remove(`/auth/sessions/${id}`);

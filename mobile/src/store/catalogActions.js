@@ -1,15 +1,11 @@
-import { actions, serverFile } from './index.js';
+import { serverFile } from './appStore.js';
+import { server } from './server.js';
 
 export const photoSource = (id) => serverFile(`/photos/${id}?size=small`);
 
 export const uploadPhoto = (unitId, jpeg) =>
-  actions.callServer({
-    method: 'post',
-    url: `/units/${unitId}/photos`,
-    data: jpeg,
-    headers: { 'Content-Type': 'image/jpeg' },
-  });
+  server.post(`/units/${unitId}/photos`, jpeg, { 'Content-Type': 'image/jpeg' });
 
-export const makeCover = (id) => actions.callServer({ method: 'post', url: `/photos/${id}/cover` });
+export const makeCover = (id) => server.post(`/photos/${id}/cover`);
 
-export const deletePhoto = (id) => actions.callServer({ method: 'delete', url: `/photos/${id}` });
+export const deletePhoto = (id) => server.remove(`/photos/${id}`);

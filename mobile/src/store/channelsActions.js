@@ -1,14 +1,12 @@
-import { actions } from './index.js';
-
-const post = (url, data = {}) => actions.callServer({ method: 'POST', url, data });
+import { server } from './server.js';
 
 export const channelActions = {
-  save: (input) => post('/channels', input),
-  remove: (id) => actions.callServer({ method: 'DELETE', url: `/channels/${id}` }),
-  sync: (id) => post(`/channels/${id}/sync`),
-  replaceExport: (id) => post(`/channels/${id}/export-address`),
-  loadSetup: () => actions.callServer({ url: '/channels/setup', quiet: true }),
-  blockToStay: (blockId, dates) => post(`/blocks/${blockId}/reservation`, dates),
-  settleBlock: (blockId) => post(`/blocks/${blockId}/no-guest`),
-  stayToBlock: (reservationId) => post(`/reservations/${reservationId}/block`),
+  save: (input) => server.post('/channels', input),
+  remove: (id) => server.remove(`/channels/${id}`),
+  sync: (id) => server.post(`/channels/${id}/sync`),
+  replaceExport: (id) => server.post(`/channels/${id}/export-address`),
+  loadSetup: () => server.get('/channels/setup'),
+  blockToStay: (blockId, dates) => server.post(`/blocks/${blockId}/reservation`, dates),
+  settleBlock: (blockId) => server.post(`/blocks/${blockId}/no-guest`),
+  stayToBlock: (reservationId) => server.post(`/reservations/${reservationId}/block`),
 };

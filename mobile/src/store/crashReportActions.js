@@ -2,14 +2,15 @@ import { useEffect } from 'react';
 
 import { reportCrashesTo } from '../services/crashReports.js';
 import { secrets } from '../services/secrets';
-import { actions, useSession } from './index.js';
+import { useSession } from './index.js';
+import { server } from './server.js';
 
 const DSN = 'rentals.sentryDsn';
 
 async function followServer() {
   const known = (await secrets.get(DSN)) ?? null;
   await reportCrashesTo(known);
-  const { dsn } = await actions.callServer({ url: '/crash-reports', quiet: true });
+  const { dsn } = await server.get('/crash-reports');
   if (dsn === known) return;
   await (dsn ? secrets.set(DSN, dsn) : secrets.remove(DSN));
   await reportCrashesTo(dsn);

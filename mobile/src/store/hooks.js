@@ -6,6 +6,8 @@ import { useShallow } from 'zustand/react/shallow';
 import { state } from './appStore.js';
 import { openSince } from './core/tables.js';
 
+const QUARTER_HOUR_MS = 900_000;
+
 const useSelected = (select) => useStore(state, select);
 
 const useFields = (...names) =>
@@ -50,11 +52,15 @@ export const useRecordsOf = (type, reservationId) =>
   useSelected(({ tables }) => tables.of(type, reservationId));
 
 /** The date at a property, or without one where the owner is. */
-export const useToday = (propertyId) =>
-  useSelected(({ tables: { catalog } }) => {
-    const zone = findById(catalog.properties, propertyId)?.timezone;
-    return dateIn(zone ?? (catalog.owner ? ownerTimeZone(catalog) : 'UTC'), Date.now());
+export function useToday(propertyId) {
+  const zone = useSelected(({ tables: { catalog } }) => {
+    const own = findById(catalog.properties, propertyId)?.timezone;
+    return own ?? (catalog.owner ? ownerTimeZone(catalog) : 'UTC');
   });
+  // A date is slow to work out, and in every zone it changes on a quarter of an hour.
+  const instant = useSelected(() => Math.floor(Date.now() / QUARTER_HOUR_MS) * QUARTER_HOUR_MS);
+  return useMemo(() => dateIn(zone, instant), [zone, instant]);
+}
 
 /** `{tables}`, as a new object whenever records of these types have changed. */
 const useTables = (...types) =>

@@ -1,2 +1,2 @@
-export { actions, serverFile, startStore } from './appStore.js';
+export { actions, startStore } from './appStore.js';
 export * from './hooks.js';

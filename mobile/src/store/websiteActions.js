@@ -1,9 +1,10 @@
 import { websiteIdOf, websiteOrDraft } from '@rentals/engine/website/record.js';
 import { useEffect, useMemo, useState } from 'react';
 
-import { actions, useCatalog, useIsOnline, useRecord } from './index.js';
+import { useCatalog, useIsOnline, useRecord } from './index.js';
+import { server } from './server.js';
 
-const post = (url) => (data) => actions.callServer({ method: 'post', url, data });
+const post = (url) => (data) => server.post(url, data);
 
 export const saveWebsite = post('/website');
 export const publishWebsite = post('/website/publish');
@@ -23,7 +24,7 @@ export function usePublicAddresses(subdomain) {
   useEffect(() => {
     if (!online || !subdomain) return;
     // A failure shows as the offline notice, and coming back online asks again.
-    actions.callServer({ url: '/website', quiet: true }).then(setAnswer, () => {});
+    server.get('/website').then(setAnswer, () => {});
   }, [online, subdomain]);
   return answer.subdomain === subdomain ? answer : {};
 }

@@ -6,7 +6,7 @@ import { createFakeChannels } from './fakeChannels.js';
 import { recordRoutes } from './fakeRoutes.js';
 
 /** The one code that the fake mails, and that its authenticator app shows. */
-export const FAKE_CODE = '123456';
+const FAKE_CODE = '123456';
 
 const MAX_FAILURES = 5;
 const LOCK_MS = 15 * 60_000;

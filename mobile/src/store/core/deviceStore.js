@@ -36,7 +36,6 @@ export function createDeviceStore(device) {
 
   const session = createSession({ ...device, state, whileBusy });
   const editor = () => session.account().editor;
-  const syncNow = async () => session.account().sync.now();
 
   async function call(account, config) {
     const isWrite = (config.method ?? 'GET').toUpperCase() !== 'GET';
@@ -69,8 +68,7 @@ export function createDeviceStore(device) {
     signOut: session.signOut,
     setServerAddress: session.setServerAddress,
     networkChanged: (isConnected) => session.peek()?.sync.networkChanged(isConnected),
-    sendQueue: () => whileBusy(syncNow()),
-    refresh: syncNow,
+    refresh: async () => session.account().sync.now(),
     callServer,
 
     save: async (type, input) =>

@@ -95,7 +95,6 @@ export function createReplica({ cache, queue, newId, publish }) {
 
   const replica = {
     tables,
-    overlaid,
     ledgerAt,
     inTurn,
     rebuild,

@@ -9,6 +9,7 @@ import {
   SYNCED_TYPES,
   touching,
 } from '@rentals/engine';
+import { addMonths } from '@rentals/engine/finance/months.js';
 import { awaitsCreditNote } from '@rentals/engine/invoices/standing.js';
 
 const NONE = [];
@@ -26,7 +27,7 @@ export const monthOf = (date) => date.slice(0, 7);
 
 function monthsOf({ checkIn, checkOut }) {
   const months = [monthOf(checkIn)];
-  while (months.at(-1) < monthOf(checkOut)) months.push(monthOf(addDays(`${months.at(-1)}-28`, 4)));
+  while (months.at(-1) < monthOf(checkOut)) months.push(addMonths(months.at(-1), 1));
   return months;
 }
 
