@@ -20,7 +20,8 @@ export const touching = (range) => (record) =>
  * the tests each bring their own source, so every operation is written once.
  *
  * A source has `get(type, id)`, `find(type, filter, {limit})` and `occupants(range)`. A filter holds
- * exact values; `'extras.extraId'` looks inside a list. A range without `unitId` means all units.
+ * exact values; `'extras.extraId'` looks inside a list. A range without `unitId` means all units;
+ * with `outline`, the source may give only what tells whether a record holds its nights.
  */
 export function createLedger({ source, catalog, now, newId, revision }) {
   const written = new Map();

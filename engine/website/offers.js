@@ -36,7 +36,8 @@ function publicOffer({ catalog, now }, unit, wish, occupants) {
 
 /** `{unit, priced, problems}` for each of the website's units. One without problems can be booked. */
 export async function searchWebsite(ledger, website, search) {
-  const occupants = await ledger.occupants({ checkIn: search.checkIn, checkOut: search.checkOut });
+  const { checkIn, checkOut } = search;
+  const occupants = await ledger.occupants({ checkIn, checkOut, outline: true });
   return unitsOn(website, ledger.catalog).map((unit) =>
     publicOffer(ledger, unit, search, occupants),
   );

@@ -19,7 +19,8 @@ const redraw = (file, side) =>
   sharp(file, { autoOrient: true, failOn: 'error', limitInputPixels: MAX_MEGAPIXELS * 1e6 })
     .resize(side, side, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
-    .jpeg({ quality: 80, progressive: true })
+    // Progressive or optimised coding saves 6%, for three times the time and 40 MB more memory.
+    .jpeg({ quality: 80, optimiseCoding: false })
     .toBuffer();
 
 async function copiesOf(file) {

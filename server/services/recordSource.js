@@ -5,6 +5,7 @@ import { CATALOG_LINKS, Record, toDocument, toRecord } from '../models/Record.js
 
 const DUPLICATE_KEY = 11000;
 const OLDEST_FIRST = { createdAt: 1, _id: 1 };
+const OUTLINE = { recordType: 1, unitId: 1, checkIn: 1, checkOut: 1, status: 1, channelId: 1 };
 
 // Naming the index spares the planner its trials and keeps the cost the same in any account.
 function indexFor(filter) {
@@ -44,7 +45,7 @@ export function recordSource(ownerId, session) {
       return (await records.find(query, options).toArray()).map(toRecord);
     },
 
-    async occupants({ unitId, ...nights }) {
+    async occupants({ unitId, outline, ...nights }) {
       const query = {
         ownerId,
         ...(unitId && { unitId }),
@@ -52,7 +53,8 @@ export function recordSource(ownerId, session) {
         recordType: { $in: ['reservations', 'blocks'] },
       };
       const hint = unitId ? 'unitNights' : 'allNights';
-      const found = await records.find(query, { session, hint, batchSize: 5000 }).toArray();
+      const options = { session, hint, batchSize: 5000, ...(outline && { projection: OUTLINE }) };
+      const found = await records.find(query, options).toArray();
       const ofType = (type) => found.filter((each) => each.recordType === type).map(toRecord);
       return { reservations: ofType('reservations'), blocks: ofType('blocks') };
     },
