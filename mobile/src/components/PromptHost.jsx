@@ -13,7 +13,7 @@ import { Sheet } from './Sheet';
 import { SlideIn } from './SlideIn';
 import { Text } from './Text';
 
-const BELOW_THE_TITLE = 72;
+const ABOVE_THE_BARS = 96;
 
 // The answer is given only once the sheet has gone: iOS cannot open a second one before that.
 function Question({ question }) {
@@ -55,7 +55,7 @@ function Question({ question }) {
 }
 
 function Toast({ toast }) {
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const failed = toast.tone === 'bad';
 
   useEffect(() => {
@@ -66,10 +66,11 @@ function Toast({ toast }) {
 
   return (
     <SlideIn
-      from="above"
+      from={failed ? 'above' : 'below'}
       style={{
         position: 'absolute',
-        top: top + BELOW_THE_TITLE,
+        // A failure often comes while the keyboard covers the bottom.
+        ...(failed ? { top: top + 12 } : { bottom: bottom + ABOVE_THE_BARS }),
         left: sizes.gutter,
         right: sizes.gutter,
         alignItems: 'center',

@@ -52,7 +52,7 @@ export function useBoxStyle({ error, focused }) {
     minHeight: sizes.control,
     borderRadius: corners.control,
     borderWidth: 1,
-    borderColor: colors[error ? 'bad' : focused ? 'brand' : 'line'],
+    borderColor: colors[error ? 'bad' : focused ? 'brand' : 'line-strong'],
     boxShadow: focused ? `0px 0px 0px 1px ${colors[error ? 'bad' : 'brand']}` : undefined,
     backgroundColor: colors.card,
   };
