@@ -10,6 +10,7 @@ const app = appForTests({ clock: '2027-01-06T10:00:00Z' });
 
 const openCalendar = (t, host) => app.open(t, { host, path: '/reservations?view=calendar' });
 const named = (lastName) => ({ leadGuest: { firstName: '', lastName } });
+const freeNight = (page, where) => page.getByRole('button', { name: `New reservation: ${where}` });
 const bar = (page, name) => page.getByTestId('calendar-bar').filter({ hasText: name });
 
 test('bars meet under changeover day, and only what is in view is drawn', async (t) => {
@@ -26,7 +27,7 @@ test('bars meet under changeover day, and only what is in view is drawn', async 
 
   await button(page, 'Next month').click();
   await page.getByTestId('calendar-rows').evaluate((rows) => (rows.scrollTop = 1800));
-  const cell = await button(page, 'New reservation: Room 35, 2 Feb 2027').boundingBox();
+  const cell = await freeNight(page, 'Room 35, 2 Feb 2027').boundingBox();
   const heading = await page.getByTestId('day-2027-02-02').boundingBox();
   const name = await page.getByText('Room 35', { exact: true }).boundingBox();
   assert.equal(cell.x, heading.x);
@@ -39,7 +40,7 @@ test('an empty cell opens the prefilled form, which can close the nights', async
   const host = await app.newHost();
   const fig = await host.addUnit({ name: 'Fig' });
   const page = await openCalendar(t, host);
-  await button(page, 'New reservation: Fig, 8 Jan 2027').click();
+  await freeNight(page, 'Fig, 8 Jan 2027').click();
   assert.equal(await field(page, 'Check-in').inputValue(), '2027-01-08');
   await page.getByRole('radio', { name: 'Close nights' }).click();
   await field(page, 'Open again on').fill('2027-01-10');
@@ -58,7 +59,7 @@ test('an empty cell opens the prefilled form, which can close the nights', async
   await bar(page, 'Plumber').click();
   await button(page, 'Open these nights').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Open these nights' }).click();
-  await button(page, 'New reservation: Fig, 8 Jan 2027').waitFor();
+  await freeNight(page, 'Fig, 8 Jan 2027').waitFor();
   assert.deepEqual(await host.list('/blocks'), []);
 });
 
@@ -66,7 +67,7 @@ test('the night after a stay takes a tap in all of its cell', async (t) => {
   const host = await app.newHost();
   await host.book('2027-01-05', '2027-01-07');
   const page = await openCalendar(t, host);
-  await button(page, 'New reservation: Olive, 7 Jan 2027').click({ position: { x: 2, y: 28 } });
+  await freeNight(page, 'Olive, 7 Jan 2027').click({ position: { x: 2, y: 28 } });
   assert.equal(await field(page, 'Check-in').inputValue(), '2027-01-07');
 });
 

@@ -7,11 +7,10 @@ import { holdsNights } from '../status.js';
 function weightsByMonth(stay) {
   const arrival = stay.checkIn.slice(0, 7);
   if (stay.checkOut.startsWith(arrival)) return new Map([[arrival, 1n]]);
-  const priced = stay.price.nights.filter((night) => toCents(night.price) > 0n);
-  const nights =
-    priced.length > 0
-      ? priced.map(({ date, price }) => [date, toCents(price)])
-      : nightsOf(stay).map((date) => [date, 1n]);
+  const priced = stay.price.nights
+    .map(({ date, price }) => [date, toCents(price)])
+    .filter(([, cents]) => cents > 0n);
+  const nights = priced.length > 0 ? priced : nightsOf(stay).map((date) => [date, 1n]);
   const weights = new Map([[arrival, 0n]]);
   for (const [date, weight] of nights) {
     weights.set(date.slice(0, 7), (weights.get(date.slice(0, 7)) ?? 0n) + weight);

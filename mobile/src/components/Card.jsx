@@ -1,8 +1,10 @@
 import { styled } from '@tamagui/core';
 import { Children, Fragment, useDeferredValue } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { corners, lifts } from '../theme/index.js';
 import { Divider, Row, Stack } from './layout';
+import { PlainView } from './plain';
 import { Text } from './Text';
 
 const LONG_TITLE = 24;
@@ -27,7 +29,10 @@ export const Card = styled(Stack, {
 /** A card of rows with a line between them. Those out of sight are drawn after the first frame. */
 export function RowCard({ children }) {
   const rows = Children.toArray(children);
-  const drawn = useDeferredValue(Infinity, rows.length > ROWS_ON_A_SCREEN ? ROWS_ON_A_SCREEN : Infinity);
+  const drawn = useDeferredValue(
+    Infinity,
+    rows.length > ROWS_ON_A_SCREEN ? ROWS_ON_A_SCREEN : Infinity,
+  );
   return (
     <Card padding={0} gap={0} overflow="hidden">
       {rows.slice(0, drawn).map((row, index) => (
@@ -64,15 +69,28 @@ export function Hero({ overline, title, subtitle, trailing, children }) {
 
 export function Section({ title, hint, action, children }) {
   return (
-    <Stack gap={12} marginTop={4}>
-      <Stack gap={2} paddingLeft={4}>
-        <Row columnGap={12} rowGap={4} flexWrap="wrap" justifyContent="space-between">
+    <PlainView style={styles.section}>
+      <PlainView style={styles.words}>
+        <PlainView style={styles.titleLine}>
           <Text variant="heading">{title}</Text>
           {action}
-        </Row>
+        </PlainView>
         {hint ? <Text variant="caption">{hint}</Text> : null}
-      </Stack>
+      </PlainView>
       {children}
-    </Stack>
+    </PlainView>
   );
 }
+
+const styles = StyleSheet.create({
+  section: { gap: 12, marginTop: 4 },
+  words: { gap: 2, paddingLeft: 4 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 12,
+    rowGap: 4,
+  },
+});

@@ -15,13 +15,22 @@ function nightPrice(catalog, unit, checkIn) {
   return nights[0].price;
 }
 
-const FreeNight = memo(function FreeNight({ day, date, unit, showsPrice, followsBar, closure, shared }) {
+const FreeNight = memo(function FreeNight({
+  day,
+  date,
+  unit,
+  showsPrice,
+  followsBar,
+  closure,
+  shared,
+}) {
   const { catalog, format, colors, onBook, bookLabel } = shared;
+  const price = showsPrice && format.number(nightPrice(catalog, unit, date));
   return (
     <Pressable
       testID="calendar-cell"
       role="button"
-      aria-label={`${bookLabel}: ${unit.name}, ${format.date(date)}`}
+      aria-label={`${bookLabel}: ${[unit.name, format.date(date), price].filter(Boolean).join(', ')}`}
       onPress={() => onBook(unit.id, date, closure)}
       style={({ pressed }) => [
         styles.cell,
@@ -31,7 +40,7 @@ const FreeNight = memo(function FreeNight({ day, date, unit, showsPrice, follows
       ]}>
       {showsPrice && (
         <Text {...gridText} variant="caption" style={styles.price}>
-          {format.number(nightPrice(catalog, unit, date))}
+          {price}
         </Text>
       )}
     </Pressable>
@@ -67,13 +76,22 @@ export const UnitRow = memo(function UnitRow({ row, unit, occupants, range, toda
   }
 
   return (
-    <PlainView testID="calendar-row" style={[styles.row, { top: row * ROW_HEIGHT, borderColor: line }]}>
+    <PlainView
+      testID="calendar-row"
+      style={[styles.row, { top: row * ROW_HEIGHT, borderColor: line }]}>
       {numbersFrom(range.firstDay, range.dayCount).map(cellFor)}
       {closures.map((block) => (
         <Closure key={block.id} block={block} range={range} />
       ))}
       {bars.map((bar) => (
-        <Bar key={bar.record.id} bar={bar} conflictId={conflictOver(bar, bars)?.id} unit={unit} range={range} shared={shared} />
+        <Bar
+          key={bar.record.id}
+          bar={bar}
+          conflictId={conflictOver(bar, bars)?.id}
+          unit={unit}
+          range={range}
+          shared={shared}
+        />
       ))}
     </PlainView>
   );
@@ -83,7 +101,11 @@ export const UnitName = memo(function UnitName({ row, name, place }) {
   const { line } = useColors();
   return (
     <PlainView style={[styles.row, styles.name, { top: row * ROW_HEIGHT, borderColor: line }]}>
-      <Text {...gridText} variant="label" numberOfLines={name.includes(' ') ? 2 : 1} style={styles.tight}>
+      <Text
+        {...gridText}
+        variant="label"
+        numberOfLines={name.includes(' ') ? 2 : 1}
+        style={styles.tight}>
         {name}
       </Text>
       {place ? (
