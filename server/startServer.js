@@ -10,6 +10,8 @@ import { listen, stopListening } from './listen.js';
 import { logger } from './logger.js';
 
 const STOP_WAIT_MS = 1000;
+// Longer than a proxy keeps an idle connection, or one would be closed just as a request takes it.
+const CONNECTIONS = { keepAliveTimeout: 130_000 };
 const SAFE_SECRET_LENGTH = 16;
 
 async function checkSecret(db) {
@@ -33,7 +35,7 @@ export async function startServer({ keep, onStop }) {
   // The port comes first, so that a busy one is reported at once. Early requests wait for the app.
   const early = [];
   let handle = (...exchange) => early.push(exchange);
-  const server = http.createServer((request, response) => handle(request, response));
+  const server = http.createServer(CONNECTIONS, (request, response) => handle(request, response));
   const { port, url } = await listen(server, settings);
   settings.port = port;
 
