@@ -54,6 +54,21 @@ test("the form saves children's ages and an agreed price as typed", async () => 
   expect(await app.find('reservations', {})).toMatchObject([{ grandTotal: '250.50' }]);
 });
 
+test('an agreed price that is typed again after picking a plan is saved as the form shows it', async () => {
+  const app = await openApp();
+  await app.save('rate-plans', { name: 'Standard', unitIds: [app.unit.id], pricePerNight: 80 });
+  const { id } = await app.book('2027-02-01', '2027-02-04', { agreedPrice: 100 });
+  await renderScreen(ReservationFormScreen, { id });
+  await press('Rate plan: Automatic');
+  await fireEventAsync.press(screen.getByRole('radio', { name: /^Standard/ }));
+  expect(screen.getByLabelText('Total')).toHaveTextContent(/€240.00$/);
+  await type('Agreed price', '100');
+  expect(screen.getByLabelText('Total')).toHaveTextContent(/€100.00$/);
+  await press('Save');
+  await screen.findByText('The screen before');
+  expect(await app.get('reservations', id)).toMatchObject({ grandTotal: '100.00' });
+});
+
 test('check-in asks for a missing party size, and then about the document', async () => {
   const app = await openApp();
   const { id } = await bookOnSite(app, '2027-01-06', '2027-01-09');

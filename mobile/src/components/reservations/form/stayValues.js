@@ -52,6 +52,8 @@ export function stayChanges(saved, { status, leadGuest, ...values }) {
     ...changedValues(saved, values),
     // Repricing forgets the saved plan and sum, so choosing them again is a change too.
     ...(reprice && { ratePlanId, agreedPrice }),
+    // A new plan that came alone would take the place of a sum that the form still shows.
+    ...(ratePlanId && ratePlanId !== saved.ratePlanId && { agreedPrice }),
     ...(Object.keys(contact).length > 0 && { leadGuest: contact }),
   };
 }
