@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { setTimeout as pause } from 'node:timers/promises';
 import ICAL from 'ical.js';
 
-import { nightsOf } from '#engine';
+import { addDays, nightsOf } from '#engine';
 import { channelServer, hostWithStandIn, JUNE_FIRST } from './support/channels.js';
 import { startServer } from './support/harness.js';
 
@@ -202,4 +202,24 @@ test('two processes poll each due channel once, and take over from one that was 
   site.overrides.clear();
   await second.setClock('2027-06-01T08:33:00Z');
   await until(async () => (await host.through(second).list('/reservations')).length === 1);
+});
+
+test('a poll that is applied in parts is reported as one, with the warning of its first part', async (t) => {
+  const { site, host, connectHotel, sync } = await setUp(t);
+  await host.book('2027-07-01', '2027-07-02');
+  for (let night = 0; night < 501; night += 1) {
+    site.tell(
+      `book X${night} APT1 ${addDays('2027-07-01', night)} ${addDays('2027-07-02', night)}`,
+    );
+  }
+  const { log, lastSyncAt, lastWarning } = await sync(await connectHotel());
+  assert.match(lastWarning, /overlaps another stay/);
+  assert.deepEqual(
+    log.map(({ at, code, params }) => [at, code, params.count]),
+    [
+      [lastSyncAt, 'stayInConflict', undefined],
+      [lastSyncAt, 'staysAdded', 501],
+    ],
+  );
+  assert.deepEqual(site.hotel.waiting, []);
 });

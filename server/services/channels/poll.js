@@ -20,20 +20,24 @@ const WAIT_MS = 50;
 const WAITS = 400;
 
 /**
- * Applies a poll and its outcome in one transaction, and again while it says that there is `more`.
- * `apply(ledger, channel)` gives that, `faults`, `notices`, `conflicts` and `fields` for the channel,
- * all optional.
+ * Applies a poll in one transaction, and again while it says that there is `more`. The last part puts
+ * the outcome of all on the channel. `apply(ledger, channel)` gives `more`, `faults`, `notices`,
+ * `conflicts` and `fields` for the channel, all optional.
  */
-async function commit(link, apply) {
+async function commit(link, apply, earlier = { notices: [], conflicts: [] }) {
   const committed = await writeLeased(link, async (ledger, channel) => {
-    const outcome = { conflicts: [], ...(await apply(ledger, channel)) };
-    await noteConflicts(link.ownerId, outcome.conflicts);
+    const { notices = [], conflicts = [], ...part } = await apply(ledger, channel);
+    await noteConflicts(link.ownerId, conflicts);
+    const outcome = {
+      ...part,
+      notices: [...earlier.notices, ...notices],
+      conflicts: [...earlier.conflicts, ...conflicts],
+    };
+    if (outcome.more) return outcome;
     const polled = { ...channel, ...outcome.fields, exportUrl: exportUrlOf(link) };
     return { ...outcome, channel: ledger.put('channels', afterPoll(polled, outcome, ledger.now)) };
   });
-  if (!committed.more) return committed;
-  const rest = await commit(link, apply);
-  return { ...rest, conflicts: [...committed.conflicts, ...rest.conflicts] };
+  return committed.more ? commit(link, apply, committed) : committed;
 }
 
 /** Puts a fault on the channel. `before` is the channel as the last whole poll left it. */
