@@ -59,7 +59,12 @@ export const FactRow = memo(function FactRow({ label, value, hint, strong, color
 });
 
 const styles = StyleSheet.create({
-  fact: { flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'space-between', gap: 12 },
+  fact: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    gap: 12,
+  },
   label: { flexShrink: 1 },
   value: { flexShrink: 0, maxWidth: '62%', textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

@@ -21,11 +21,7 @@ export function Stepper({ label, hint, value, onChange, min = 0, max = 99 }) {
         disabled={count <= min}
         onPress={() => onChange(count - 1)}
       />
-      <Text
-        variant="heading"
-        role={undefined}
-        aria-live="polite"
-        style={styles.count}>
+      <Text variant="heading" role={undefined} aria-live="polite" style={styles.count}>
         {count}
       </Text>
       <IconButton

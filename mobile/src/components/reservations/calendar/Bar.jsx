@@ -68,7 +68,12 @@ export function Bar({ bar: { record, lane, lanes }, conflictId, unit, range, sha
   const { left, width, hidden } = spanOf(record, range);
   const room = width - hidden - PADDING;
   const isRoomy = room > DAY_WIDTH;
-  const place = { top: margin + lane * height, height, width: width - 2, paddingLeft: hidden + PADDING };
+  const place = {
+    top: margin + lane * height,
+    height,
+    width: width - 2,
+    paddingLeft: hidden + PADDING,
+  };
 
   return (
     <Tappable
@@ -77,20 +82,20 @@ export function Bar({ bar: { record, lane, lanes }, conflictId, unit, range, sha
       onPress={() => onOpen(record, conflictId)}
       style={[styles.nights, { left, width }]}>
       <PlainView testID="calendar-bar-shape" style={[styles.bar, outlineOf(look, colors), place]}>
-      {look.icon && <Icon name={look.icon} size={15} color={look.ink} />}
-      {(isRoomy || (!look.icon && room > DAY_WIDTH / 2)) && (
-        <PlainView style={styles.words}>
-          <Text {...gridText} variant={isRoomy ? 'label' : 'tiny'} color={look.ink}>
-            {title}
-          </Text>
-          {caption && lanes === 1 && isRoomy ? (
-            <Text {...gridText} variant="tiny" color={look.ink}>
-              {caption}
+        {look.icon && <Icon name={look.icon} size={15} color={look.ink} />}
+        {(isRoomy || (!look.icon && room > DAY_WIDTH / 2)) && (
+          <PlainView style={styles.words}>
+            <Text {...gridText} variant={isRoomy ? 'label' : 'tiny'} color={look.ink}>
+              {title}
             </Text>
-          ) : null}
-        </PlainView>
-      )}
-</PlainView>
+            {caption && lanes === 1 && isRoomy ? (
+              <Text {...gridText} variant="tiny" color={look.ink}>
+                {caption}
+              </Text>
+            ) : null}
+          </PlainView>
+        )}
+      </PlainView>
     </Tappable>
   );
 }
