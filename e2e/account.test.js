@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setTimeout as pause } from 'node:timers/promises';
 import { TOTP } from 'otpauth';
 
 import { appForTests, screenshot } from './support/index.js';
@@ -40,7 +41,11 @@ test('a host who forgot the password resets it with the emailed code', async (t)
   await press(page, 'Send code');
   await field(page, 'New password').fill('a new passphrase');
   await screenshot(page, 'auth-reset');
-  await field(page, 'Code').fill(/Your code is (\d{6})/.exec(app.server.output)[1]);
+  // The server answers before it has made and printed the mail.
+  const mailed = () => /Your code is (\d{6})/.exec(app.server.output)?.[1];
+  const signal = AbortSignal.timeout(20_000);
+  while (!mailed()) await pause(20, null, { signal });
+  await field(page, 'Code').fill(mailed());
   await press(page, 'Save and sign in');
   await untilSignedIn(page);
   const renewed = { email: host.email, password: 'a new passphrase' };

@@ -2,7 +2,15 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { readOrCreateSecret } from '../secretFile.js';
-import { freePort, isListening, launchMongod, lockHolder, LOOPBACK, stopMongod } from './mongod.js';
+import {
+  freePort,
+  isListening,
+  launchMongod,
+  lockHolder,
+  LOOPBACK,
+  REPLICA_SET,
+  stopMongod,
+} from './mongod.js';
 import { DATABASE_USER, prepareSingleMember, withAdmin } from './replicaSet.js';
 
 const SETTLE_MS = 5000;
@@ -62,7 +70,8 @@ export async function startPrivateDatabase(dataDir) {
     throw error;
   });
 
-  const options = `authSource=admin&directConnection=true&appName=${clientName}`;
+  // Addressed as a set, a database that is starting again makes requests wait rather than fail.
+  const options = `authSource=admin&replicaSet=${REPLICA_SET}&appName=${clientName}`;
   const url = `mongodb://${DATABASE_USER}:${password}@${member.host}/rentals?${options}`;
   return { url, pid, stop, isRunning, isShared };
 }

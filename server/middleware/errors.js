@@ -8,6 +8,8 @@ const { MongoNetworkError, MongoServerSelectionError } = mongoose.mongo;
 const isOutage = (error) =>
   error instanceof MongoNetworkError ||
   error instanceof MongoServerSelectionError ||
+  // A member that is recovering or no longer the primary says so with this field.
+  Boolean(error.topologyVersion) ||
   error.errorLabels?.length > 0;
 
 export function asRefusal(error, req) {
