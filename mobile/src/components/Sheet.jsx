@@ -33,7 +33,7 @@ function ShownSheet({ open, onGone, title, scroll = true, unsaved, footer, child
       }}>
       <Stack maxHeight={height * 0.86} flexShrink={1} paddingBottom={16}>
         <Row gap={12} padding={12} paddingLeft={20}>
-          <Text variant="heading" style={{ flex: 1 }}>
+          <Text variant="heading" style={{ flex: 1, minWidth: 0 }}>
             {title}
           </Text>
           <IconButton
