@@ -73,6 +73,8 @@ test('a plan, a promotion, an extra and tourist tax typed into the forms price a
     'Last night': '2031-08-31',
     'Price a night': '150,5',
   });
+  await page.keyboard.press('Escape');
+  await press(page, 'Keep editing');
   await press(page, 'Done');
   await sheetGone(page);
   await press(page, 'Copy to next year');

@@ -109,6 +109,22 @@ test("a plan's seasons are copied to next year", async () => {
   ]);
 });
 
+test('a half-typed season is discarded only after a question', async () => {
+  const host = await openApp();
+  const plan = await host.save('rate-plans', { name: 'Standard', pricePerNight: 80 });
+  await renderScreen(RatePlanFormScreen, { id: plan.id });
+  await press('Add season');
+  await type('Season name', 'Easter');
+
+  await press('Close');
+  await press('Keep editing');
+  expect(screen.getByLabelText('Season name')).toHaveDisplayValue('Easter');
+
+  await press('Close');
+  await press('Discard');
+  expect(screen.queryByLabelText('Season name')).toBeNull();
+});
+
 test('a picked photo is made smaller and sent as a JPEG', async () => {
   const host = await openApp();
   const received = jest.fn(() => host.unit);

@@ -4,27 +4,63 @@ import { Keyboard, useWindowDimensions } from 'react-native';
 
 import { useClosingGuard } from '../hooks/useLeaveGuard.js';
 import { corners, sizes, useColors } from '../theme/index.js';
-import { IconButton } from './Button';
+import { Button, IconButton } from './Button';
 import { FormScroll } from './FormScroll';
 import { Row, Stack } from './layout';
 import { SheetFrame } from './SheetFrame';
 import { Text } from './Text';
+
+// The phones' frame holds on to the handlers of an earlier render.
+function useLatest(value) {
+  const latest = useRef(value);
+  useLayoutEffect(() => {
+    latest.current = value;
+  });
+  return latest;
+}
+
+// It is asked inside the sheet, since iOS cannot open a second one over it.
+function DiscardQuestion({ onDiscard, onKeep }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Text variant="strong" role="alert">
+        {t('discard.title')}
+      </Text>
+      <Button variant="destructive" label={t('discard.yes')} onPress={onDiscard} />
+      <Button variant="outline" label={t('discard.no')} onPress={onKeep} />
+    </>
+  );
+}
 
 function ShownSheet({ open, onGone, title, scroll = true, unsaved, footer, children }) {
   const { t } = useTranslation();
   const colors = useColors();
   const { height } = useWindowDimensions();
   const [dismissed, setDismissed] = useState(false);
+  const [asking, setAsking] = useState(false);
+  const isUnsaved = useLatest(unsaved);
 
   useClosingGuard(unsaved);
-  useLayoutEffect(() => void Keyboard.dismiss(), []);
+  useLayoutEffect(() => void Keyboard.dismiss(), [asking]);
+
+  function mayClose() {
+    setAsking(Boolean(isUnsaved.current));
+    return !isUnsaved.current;
+  }
+
+  const bottom = asking ? (
+    <DiscardQuestion onDiscard={() => setDismissed(true)} onKeep={() => setAsking(false)} />
+  ) : (
+    footer
+  );
 
   return (
     <SheetFrame
       open={open && !dismissed}
       onGone={onGone}
       title={title}
-      unsaved={unsaved}
+      mayClose={mayClose}
       style={{
         maxWidth: sizes.column,
         backgroundColor: colors.card,
@@ -40,7 +76,7 @@ function ShownSheet({ open, onGone, title, scroll = true, unsaved, footer, child
             variant="soft"
             icon="close"
             label={t('close')}
-            onPress={() => setDismissed(true)}
+            onPress={() => mayClose() && setDismissed(true)}
           />
         </Row>
         {scroll ? (
@@ -50,9 +86,9 @@ function ShownSheet({ open, onGone, title, scroll = true, unsaved, footer, child
         ) : (
           children
         )}
-        {footer && (
+        {bottom && (
           <Stack gap={8} paddingHorizontal={20} paddingTop={16}>
-            {footer}
+            {bottom}
           </Stack>
         )}
       </Stack>
@@ -62,21 +98,16 @@ function ShownSheet({ open, onGone, title, scroll = true, unsaved, footer, child
 
 /**
  * `onClose` runs once the sheet has gone, whether it was dismissed or `open` went false. While
- * `unsaved`, a stray tap beside the sheet does not dismiss it.
+ * `unsaved`, it asks before it is dismissed.
  */
 export function Sheet({ open, onClose, ...content }) {
   const [shown, setShown] = useState(false);
-  // A frame holds on to the handler that it had when it began to slide away.
-  const latestOnClose = useRef(onClose);
-
-  useLayoutEffect(() => {
-    latestOnClose.current = onClose;
-  });
+  const latestOnClose = useLatest(onClose);
 
   const onGone = useCallback(() => {
     setShown(false);
     latestOnClose.current();
-  }, []);
+  }, [latestOnClose]);
 
   if (open && !shown) setShown(true);
   return shown ? <ShownSheet open={open} onGone={onGone} {...content} /> : null;

@@ -3,7 +3,7 @@ import ActionSheet from 'react-native-actions-sheet';
 
 import { useColors } from '../theme/index.js';
 
-export function SheetFrame({ open, onGone, unsaved, style, children }) {
+export function SheetFrame({ open, onGone, mayClose, style, children }) {
   const colors = useColors();
   const sheet = useRef(null);
 
@@ -16,7 +16,7 @@ export function SheetFrame({ open, onGone, unsaved, style, children }) {
     <ActionSheet
       ref={sheet}
       onClose={onGone}
-      closeOnTouchBackdrop={!unsaved}
+      onRequestClose={mayClose}
       overlayColor={colors.scrim}
       defaultOverlayOpacity={0.55}
       containerStyle={style}>

@@ -5,21 +5,21 @@ import { useColors } from '../theme/index.js';
 import { SlideIn } from './SlideIn';
 
 // The phones' sheet would add its animation and gesture libraries, 200 kB, to the browser's script.
-export function SheetFrame({ open, onGone, title, unsaved, style, children }) {
+export function SheetFrame({ open, onGone, title, mayClose, style, children }) {
   const colors = useColors();
+  const dismiss = () => mayClose() && onGone();
 
   useEffect(() => {
     if (!open) onGone();
   }, [open, onGone]);
 
   return (
-    <Modal transparent aria-label={title} onRequestClose={onGone}>
+    <Modal transparent aria-label={title} onRequestClose={dismiss}>
       <View style={{ flex: 1, justifyContent: 'flex-end', alignItems: 'center' }}>
         <Pressable
           aria-hidden
-          disabled={unsaved}
           tabIndex={-1}
-          onPress={onGone}
+          onPress={dismiss}
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim, opacity: 0.55 }]}
         />
         <SlideIn from="below" style={[style, { width: '100%' }]}>

@@ -27,6 +27,7 @@ export function SellerSheet({ unitId, onDone }) {
   return (
     <Sheet
       open={!saved}
+      unsaved={form.formState.isDirty}
       title={t('seller.title')}
       onClose={() => onDone(saved)}
       footer={<SubmitButton form={form} onSubmit={save} label={t('seller.save')} />}>
