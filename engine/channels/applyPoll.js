@@ -7,16 +7,10 @@ import { recallFeed, recallServed, rememberFeed } from './feedMemory.js';
 import { reconcileCalendar } from './reconcileCalendar.js';
 import { reconcileMessages, UNKNOWN_BOOKING } from './reconcileMessages.js';
 
-/**
- * A transaction has only seconds to live, so a poll with more news than this, such as the first of a
- * large account, says that there is `more`. It is then applied again until there is none.
- */
-const BOOKINGS_AT_ONCE = 500;
-
-/** A feed's poll without the new bookings past that number. Still unknown, they are new next time. */
-function firstPartOf({ known, changes, notices }) {
+/** A feed's poll without the new bookings past `most`. Still unknown, they are new next time. */
+function firstPartOf({ known, changes, notices }, most) {
   const fresh = changes.filter(({ type, follows }) => type === 'add' && !follows);
-  const later = new Set(fresh.slice(BOOKINGS_AT_ONCE).map(({ stay }) => stay));
+  const later = new Set(fresh.slice(most).map(({ stay }) => stay));
   return {
     known: { ...known, stays: known.stays.filter((stay) => !later.has(stay)) },
     changes: changes.filter(({ stay }) => !later.has(stay)),
@@ -33,14 +27,17 @@ function apply(ledger, channel, changes, options) {
   );
 }
 
-/** Applies a poll of a calendar feed. Gives `notices`, new `conflicts`, `more` and what was `found`. */
-export async function applyCalendar(ledger, channel, calendar) {
+/**
+ * Applies a poll of a calendar feed. Gives `notices`, new `conflicts` and what was `found`. After
+ * `most` new bookings it stops and says that there is `more`, which applying it again takes up.
+ */
+export async function applyCalendar(ledger, channel, calendar, most = Infinity) {
   const { now, newId } = ledger;
   const today = todayAt(ledger.catalog, channel.unitId, now);
   const before = await recallFeed(ledger, channel.id);
   const served = await recallServed(ledger, channel.id);
   const poll = reconcileCalendar(before, calendar, { today, now, served, newId });
-  const { known, changes, notices, more } = firstPartOf(poll);
+  const { known, changes, notices, more } = firstPartOf(poll, most);
   const options = { listed: known.stays, hasIdentities: !calendar.byNights };
   const applied = await apply(ledger, channel, changes, options);
   await rememberFeed(ledger, channel, before, known);
@@ -62,7 +59,7 @@ export const bookingStateId = (channel, ref) => derivedId(channel.id, 'booking',
  * Applies a channel's messages, as `applyCalendar` does a feed. Also gives the `faults` of bookings
  * that were left out, and the messages that are `settled` and may be acknowledged.
  */
-export async function applyMessages(ledger, channel, messages) {
+export async function applyMessages(ledger, channel, messages, most = Infinity) {
   const byRef = new Map();
   for (const message of messages)
     byRef.set(message.ref, [...(byRef.get(message.ref) ?? []), message]);
@@ -70,7 +67,7 @@ export async function applyMessages(ledger, channel, messages) {
   const results = [];
   let changed = 0;
   for (const [ref, own] of byRef) {
-    if (changed === BOOKINGS_AT_ONCE) break;
+    if (changed === most) break;
     const id = bookingStateId(channel, ref);
     const before = (await ledger.get('channel-states', id))?.known ?? UNKNOWN_BOOKING;
     results.push({ id, own, before, ...reconcileMessages(before, own, context) });

@@ -20,11 +20,11 @@ const channelWith = (fields) => ({
   ...fields,
 });
 
-/** Applies the same poll three times. Gives each round's outcome with the count of stays `stored`. */
+/** Applies a poll three times, 500 at most. Gives each outcome with the count of stays `stored`. */
 async function inRounds(books, ...poll) {
   const rounds = [];
   for (let round = 0; round < 3; round += 1) {
-    rounds.push({ ...(await books.run(...poll)), stored: books.find('reservations').length });
+    rounds.push({ ...(await books.run(...poll, 500)), stored: books.find('reservations').length });
   }
   assert.deepEqual(
     rounds.map(({ stored, more }) => [stored, more]),
@@ -37,7 +37,7 @@ async function inRounds(books, ...poll) {
   return rounds;
 }
 
-test('a feed with over 500 new bookings is taken in parts, each booking once', async () => {
+test('a feed with many new bookings is taken in parts, each booking once', async () => {
   const books = await openBooks();
   const events = nights.map(({ ref, ...dates }) => ({ kind: 'booking', uid: ref, ...dates }));
   const channel = channelWith({ unitId: books.unit.id });

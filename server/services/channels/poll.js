@@ -18,15 +18,30 @@ import { channelOf, secretsOf } from './links.js';
 
 const WAIT_MS = 50;
 const WAITS = 400;
+const FEWEST_BOOKINGS = 25;
+const PART_MS = 500;
+
+/**
+ * A transaction has only seconds to live, and MongoDB writes a hundred times slower while every core
+ * is busy. So a part takes as many bookings as the last one's pace allows, and at most twice as many.
+ */
+const nextPartSize = (size, elapsedMs) =>
+  Math.max(FEWEST_BOOKINGS, Math.floor(size * Math.min(2, PART_MS / elapsedMs)));
 
 /**
  * Applies a poll in one transaction, and again while it says that there is `more`. The last part puts
- * the outcome of all on the channel. `apply(ledger, channel)` gives `more`, `faults`, `notices`,
- * `conflicts` and `fields` for the channel, all optional.
+ * the outcome of all on the channel. `apply(ledger, channel, size)` gives `more`, `faults`,
+ * `notices`, `conflicts` and `fields` for the channel, all optional.
  */
-async function commit(link, apply, earlier = { notices: [], conflicts: [] }) {
+async function commit(
+  link,
+  apply,
+  earlier = { notices: [], conflicts: [] },
+  size = FEWEST_BOOKINGS,
+) {
+  const started = performance.now();
   const committed = await writeLeased(link, async (ledger, channel) => {
-    const { notices = [], conflicts = [], ...part } = await apply(ledger, channel);
+    const { notices = [], conflicts = [], ...part } = await apply(ledger, channel, size);
     await noteConflicts(link.ownerId, conflicts);
     const outcome = {
       ...part,
@@ -37,7 +52,8 @@ async function commit(link, apply, earlier = { notices: [], conflicts: [] }) {
     const polled = { ...channel, ...outcome.fields, exportUrl: exportUrlOf(link) };
     return { ...outcome, channel: ledger.put('channels', afterPoll(polled, outcome, ledger.now)) };
   });
-  return committed.more ? commit(link, apply, committed) : committed;
+  if (!committed.more) return committed;
+  return commit(link, apply, committed, nextPartSize(size, performance.now() - started));
 }
 
 /** Puts a fault on the channel. `before` is the channel as the last whole poll left it. */
@@ -58,18 +74,18 @@ async function pollCalendar(link, { channel, ledger: { catalog, now } }) {
     timeZone: timeZoneOf(catalog, channel.unitId),
     today: todayAt(catalog, channel.unitId, now),
   });
-  return commit(link, async (ledger, saved) => {
+  return commit(link, async (ledger, saved, size) => {
     const name = saved.name === saved.host ? (calendar.site ?? saved.name) : saved.name;
-    const { found, ...outcome } = await applyCalendar(ledger, { ...saved, name }, calendar);
+    const { found, ...outcome } = await applyCalendar(ledger, { ...saved, name }, calendar, size);
     return { ...outcome, fields: { name, found } };
   });
 }
 
 /** Reads what is known of all the messages' bookings in one query. */
-async function applyAtOnce(ledger, channel, messages) {
+async function applyAtOnce(ledger, channel, messages, size) {
   const ids = messages.map(({ ref }) => bookingStateId(channel, ref));
   return withShortcuts(ledger, await knowingRecords(ledger, ids), (inner) =>
-    applyMessages(inner, channel, messages),
+    applyMessages(inner, channel, messages, size),
   );
 }
 
@@ -77,8 +93,8 @@ async function pollMessages(link, { channel }) {
   const client = alpineBitsClient(channel, secretsOf(link));
   const form = await client.shakeHands();
   const messages = await client.read();
-  const outcome = await commit(link, async (ledger, saved) => {
-    const { notices, ...applied } = await applyAtOnce(ledger, saved, messages);
+  const outcome = await commit(link, async (ledger, saved, size) => {
+    const { notices, ...applied } = await applyAtOnce(ledger, saved, messages, size);
     const oneWay = form ? [] : [{ level: 'warning', code: 'availabilityRefused' }];
     await updateLeased(link, { availabilityForm: form });
     return {
