@@ -55,8 +55,13 @@ export async function simulateSeason({ seed, days }) {
   }
   const stays = () => books.find('reservations').filter(holdsNights);
   const blocks = () => books.find('blocks');
-  const poll = (site, text) =>
-    books.run(applyCalendar, site.channel, readCalendar(text, { timeZone: ZONE, today: today() }));
+
+  // Odd seeds store one new booking at a time: a poll in parts must keep the same promises.
+  async function poll(site, text) {
+    const calendar = readCalendar(text, { timeZone: ZONE, today: today() });
+    const { more } = await books.run(applyCalendar, site.channel, calendar, seed % 2 || Infinity);
+    if (more) await poll(site, text);
+  }
 
   async function fetchExport(site) {
     const events = await books.run(exportedEvents, site.channel);
