@@ -4,10 +4,12 @@ import { Refusal } from '#engine';
 import { logger } from '../logger.js';
 
 const { MongoNetworkError, MongoServerSelectionError } = mongoose.mongo;
+const TRANSACTION_TOO_SLOW = 290;
 
 const isOutage = (error) =>
   error instanceof MongoNetworkError ||
   error instanceof MongoServerSelectionError ||
+  error.code === TRANSACTION_TOO_SLOW ||
   // A member that is recovering or no longer the primary says so with this field.
   Boolean(error.topologyVersion) ||
   error.errorLabels?.length > 0;
